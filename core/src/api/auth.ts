@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+export const CODE_TRY_LIMIT = 3;
+const EMAIL_LENGTH_LIMIT = 254;
+
+// Text copied from a Hebrew page or message carries invisible direction marks.
+const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+export const emailAddressSchema = z
+  .string('Enter your email address.')
+  .transform((address) => address.replace(INVISIBLE_MARKS, '').replace(/[‘’]/g, "'"))
+  .transform((address) => address.trim().toLowerCase())
+  .pipe(
+    z
+      .email('Enter an address like name@example.com.')
+      .max(EMAIL_LENGTH_LIMIT, `An address has at most ${EMAIL_LENGTH_LIMIT} characters.`),
+  );
+
+/** A pasted code may bring spaces, a dash or the words around it. */
+export function digitsOf(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+const codeSchema = z
+  .string('Enter the code from your email.')
+  .transform(digitsOf)
+  .pipe(z.string().length(CODE_LENGTH, `The code has ${CODE_LENGTH} digits.`));
+
+export const emailStartSchema = z.object({ address: emailAddressSchema });
+
+export const emailVerifySchema = z.object({
+  address: emailAddressSchema,
+  code: codeSchema,
+  timezone: z.string(),
+});
+
+export const signInReplySchema = z.object({ token: z.string(), learnerId: idSchema });
+
+export type SignInReply = z.infer<typeof signInReplySchema>;

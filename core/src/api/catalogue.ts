@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+export const SEARCH_LENGTH_LIMIT = 200;
+
+export const rabbiSummarySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Absolute and unsigned, so it may be stored. */
+  photoUrl: z.string(),
+});
+
+export const rabbiSchema = rabbiSummarySchema.extend({ bio: z.string(), clipCount: z.int() });
+
+export const rabbiPageSchema = z.object({
+  rabbis: z.array(rabbiSchema),
+  nextCursor: z.string().nullable(),
+});
+
+export const clipMediaSchema = z.object({ videoUrl: z.string(), thumbnailUrl: z.string() });
+
+export const clipSchema = clipMediaSchema.extend({
+  id: idSchema,
+  title: z.string(),
+  topics: z.array(z.string()),
+  durationSec: z.int(),
+  hasTranscript: z.boolean(),
+  rabbi: rabbiSummarySchema,
+});
+
+export const clipPageSchema = z.object({
+  clips: z.array(clipSchema),
+  nextCursor: z.string().nullable(),
+});
+
+export type RabbiSummary = z.infer<typeof rabbiSummarySchema>;
+export type Rabbi = z.infer<typeof rabbiSchema>;
+export type RabbiPage = z.infer<typeof rabbiPageSchema>;
+export type ClipMedia = z.infer<typeof clipMediaSchema>;
+export type Clip = z.infer<typeof clipSchema>;
+export type ClipPage = z.infer<typeof clipPageSchema>;
