@@ -4,11 +4,13 @@ import { z } from 'zod';
 export const ERROR_STATUSES = {
   invalid: 400,
   wrong_code: 400,
+  last_wrong_code: 400,
   code_expired: 400,
   unauthorized: 401,
   forbidden: 403,
   not_found: 404,
   too_large: 413,
+  bad_range: 416,
   code_locked: 429,
   rate_limited: 429,
   internal: 500,

@@ -3,6 +3,8 @@ import { DAILY_GOALS } from '../rules/goal';
 import { idSchema, localDateSchema, timestampSchema } from './fields';
 
 export const WATCH_EVENT_BATCH_LIMIT = 500;
+/** A swipe away within this many seconds is a skip. */
+export const SKIP_WINDOW_SEC = 5;
 const WATCHED_SEC_LIMIT = 6 * 60 * 60;
 
 export const goalChangeSchema = z.object({

@@ -1,0 +1,15 @@
+import type { Logger } from 'pino';
+import type { Mailer } from '../lib/mailer';
+import type { Database } from './database';
+
+/** All that the app is built from. An entry point makes these and hands them in. */
+export interface Parts {
+  db: Database;
+  mailer: Mailer;
+  clock: () => Date;
+  logger: Logger;
+  mediaDir: string;
+  signingSecret: string;
+  /** How many proxies stand between a client and this server. */
+  trustedProxies: number;
+}

@@ -1,0 +1,12 @@
+import { idSchema } from '@keva/core';
+import type { RequestHandler } from 'express';
+import type { Parts } from '../config/parts';
+import { linksFor } from '../lib/links';
+import { requireClip } from '../models/clips';
+
+export function getClipMedia(parts: Parts): RequestHandler {
+  return async (request, response) => {
+    const clip = await requireClip(parts.db, idSchema.parse(request.params.clipId));
+    response.json(linksFor(request, parts).media(clip.id));
+  };
+}

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+
+const STOP_GRACE_MS = 5000;
+
+export interface Listening {
+  port: number;
+  /** Takes no new request, and gives those under way a few seconds to finish. */
+  stop(): Promise<void>;
+}
+
+export async function listen(app: RequestListener, port: number): Promise<Listening> {
+  const server = createServer(app).listen(port);
+  await once(server, 'listening');
+  const address = server.address();
+
+  return {
+    port: address && typeof address === 'object' ? address.port : port,
+    async stop() {
+      const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
+      await once(server.close(), 'close');
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { Clip, ClipMedia } from '@keva/core';
+import { eq, inArray } from 'drizzle-orm';
+import type { Sql } from '../config/database';
+import { Refusal } from '../lib/refusal';
+import { visibleClips } from './tables';
+
+/** A clip before it is given its URLs. */
+export type ClipRow = Omit<Clip, keyof ClipMedia>;
+
+const CLIP_FIELDS = {
+  id: visibleClips.id,
+  title: visibleClips.title,
+  topics: visibleClips.topics,
+  durationSec: visibleClips.durationSec,
+  hasTranscript: visibleClips.hasTranscript,
+  rabbi: {
+    id: visibleClips.rabbiId,
+    name: visibleClips.rabbiName,
+    photoUrl: visibleClips.rabbiPhotoUrl,
+  },
+};
+
+const GONE = 'This clip is no longer available.';
+
+/** The visible clips among `ids`, in the order of `ids`. */
+export async function findClips(db: Sql, ids: string[]): Promise<ClipRow[]> {
+  const rows = await db.select(CLIP_FIELDS).from(visibleClips).where(inArray(visibleClips.id, ids));
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+export async function requireClip(db: Sql, id: string): Promise<ClipRow> {
+  const [clip] = await findClips(db, [id]);
+  if (!clip) throw new Refusal('not_found', GONE);
+  return clip;
+}
+
+export async function requireMediaKeys(
+  db: Sql,
+  id: string,
+): Promise<{ videoKey: string; thumbnailKey: string }> {
+  const [keys] = await db
+    .select({ videoKey: visibleClips.videoKey, thumbnailKey: visibleClips.thumbnailKey })
+    .from(visibleClips)
+    .where(eq(visibleClips.id, id));
+  if (!keys) throw new Refusal('not_found', GONE);
+  return keys;
+}
