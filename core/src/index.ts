@@ -3,6 +3,7 @@ export * from './api/catalogue';
 export * from './api/errors';
 export * from './api/fields';
 export * from './api/learning';
+export * from './api/search';
 export * from './api/sync';
 export * from './rules/dates';
 export * from './rules/dayTotals';

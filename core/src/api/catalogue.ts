@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './fields';
 
-export const SEARCH_LENGTH_LIMIT = 200;
-
 export const rabbiSummarySchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -33,6 +31,15 @@ export const clipPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
+const timingSchema = z.object({ startMs: z.number(), endMs: z.number() });
+
+export const cueSchema = timingSchema.extend({
+  index: z.int(),
+  text: z.string(),
+  words: z.array(timingSchema.extend({ w: z.string() })),
+});
+
+export type Cue = z.infer<typeof cueSchema>;
 export type RabbiSummary = z.infer<typeof rabbiSummarySchema>;
 export type Rabbi = z.infer<typeof rabbiSchema>;
 export type RabbiPage = z.infer<typeof rabbiPageSchema>;

@@ -1,5 +1,5 @@
 // The tables as queries see them. Their keys, constraints and triggers are in migrations/.
-import type { DailyGoal, DayStatus } from '@keva/core';
+import type { Cue, DailyGoal, DayStatus } from '@keva/core';
 import {
   bigint,
   boolean,
@@ -7,6 +7,7 @@ import {
   date,
   doublePrecision,
   integer,
+  jsonb,
   pgTable,
   pgView,
   text,
@@ -38,6 +39,15 @@ export const clips = pgTable('clips', {
   thumbnailKey: text().notNull(),
   publishedAt: timestamp().notNull(),
   status: text({ enum: ['published', 'withdrawn'] }).notNull(),
+});
+
+export const transcriptCues = pgTable('transcript_cues', {
+  clipId: uuid().notNull(),
+  index: integer().notNull(),
+  startMs: integer().notNull(),
+  endMs: integer().notNull(),
+  text: text().notNull(),
+  words: jsonb().$type<Cue['words']>().notNull(),
 });
 
 export const visibleClips = pgView('visible_clips', {

@@ -3,12 +3,14 @@ import type { Parts } from '../config/parts';
 import { getClipMedia } from '../controllers/clips';
 import { getFeed } from '../controllers/feed';
 import { getRabbis } from '../controllers/rabbis';
+import { getSearch } from '../controllers/search';
 import { requireLearner } from '../middleware/requireLearner';
 
 export function catalogueRoutes(parts: Parts): Router {
   const signedIn = requireLearner(parts);
   return Router()
     .get('/feed', signedIn, getFeed(parts))
+    .get('/search', signedIn, getSearch(parts))
     .get('/rabbis', signedIn, getRabbis(parts))
     .get('/clips/:clipId/media', signedIn, getClipMedia(parts));
 }
