@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ClipPlayer } from '@/lib/playback/ClipPlayer';
+import { usePlayerState } from '@/lib/playback/usePlayerState';
+import { useShowing, type PagerEntry } from '@/lib/playback/useShowing';
+import { ClipOverlay } from './ClipOverlay';
+import { ClipPicture } from './ClipPicture';
+import { PlaybackNotice } from './PlaybackNotice';
+import { ReaderControls } from './ReaderControls';
+import { TapSurface } from './TapSurface';
+import { useFadingControls } from './useFadingControls';
+
+interface Props {
+  entry: PagerEntry;
+  index: number;
+  isLast: boolean;
+  height: number;
+  /** Only the current page and its two neighbours have one. */
+  player: ClipPlayer | undefined;
+  isCurrent: boolean;
+  canPlay: boolean;
+  onGoTo: (index: number) => void;
+}
+
+export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
+  const { entry, index, isLast, height, player, isCurrent, canPlay, onGoTo } = props;
+  const { showing, isPaused } = useShowing(entry, player, { isCurrent, canPlay });
+  const phase = usePlayerState(player, (state) => state.phase);
+  const isResting = phase === 'ended' || phase === 'failed';
+  const controls = useFadingControls(isCurrent && canPlay && !isPaused && !isResting);
+
+  function tap(): void {
+    if (!controls.areShown) controls.wake();
+    else if (!isResting) showing.togglePause();
+  }
+
+  return (
+    <View
+      aria-hidden={!isCurrent}
+      testID={isCurrent ? 'current-clip' : undefined}
+      style={[styles.page, { height }]}
+    >
+      <ClipPicture clip={entry.clip} player={player} />
+      <TapSurface onTap={tap} />
+      <ClipOverlay clip={entry.clip} player={isCurrent ? player : undefined} controls={controls}>
+        <ReaderControls
+          isPaused={isPaused}
+          onTogglePause={() => showing.togglePause()}
+          onPrevious={index > 0 ? () => onGoTo(index - 1) : undefined}
+          onNext={isLast ? undefined : () => onGoTo(index + 1)}
+        />
+      </ClipOverlay>
+      {isCurrent && (
+        <PlaybackNotice phase={phase} isPaused={isPaused} isLast={isLast} showing={showing} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { overflow: 'hidden' },
+});

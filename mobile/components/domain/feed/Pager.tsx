@@ -1,0 +1,103 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent, type ViewToken } from 'react-native';
+import { GoalMetSheet } from '@/components/domain/goal/GoalMetSheet';
+import { useGoalMoment } from '@/components/domain/goal/useGoalMoment';
+import { useIsInFront } from '@/lib/hooks/useIsInFront';
+import { useBorrowedDeck } from '@/lib/playback/Deck';
+import { usePlayerState } from '@/lib/playback/usePlayerState';
+import type { PagerEntry } from '@/lib/playback/useShowing';
+import { ClipPage } from './ClipPage';
+
+const CLIPS_LEFT_WHEN_MORE_ARE_FETCHED = 3;
+// A page of a fractional height never reaches 100%.
+const VIEWABILITY = { itemVisiblePercentThreshold: 60 };
+
+interface Props {
+  entries: PagerEntry[];
+  initialIndex?: number;
+  onIndexChange?: (index: number) => void;
+  onRunningLow?: () => void;
+}
+
+/** The one full-screen pager, behind every feed and every list that plays. */
+export function Pager({
+  entries,
+  initialIndex = 0,
+  onIndexChange,
+  onRunningLow,
+}: Props): ReactNode {
+  const list = useRef<FlatList<PagerEntry>>(null);
+  const [height, setHeight] = useState(0);
+  const [index, setIndex] = useState(initialIndex);
+  const isInFront = useIsInFront();
+  const deck = useBorrowedDeck();
+  const goalMoment = useGoalMoment(isInFront);
+  const hasEnded = usePlayerState(deck?.playerFor(index, index), ({ phase }) => phase === 'ended');
+
+  const shownIndex = useRef(index);
+  const reportBreak = useEffectEvent(() => {
+    onIndexChange?.(index);
+    if (hasEnded || index !== shownIndex.current) goalMoment.offerSheet();
+    shownIndex.current = index;
+  });
+  useEffect(() => reportBreak(), [index, hasEnded]);
+
+  const clipsLeft = entries.length - 1 - index;
+  useEffect(() => {
+    if (clipsLeft <= CLIPS_LEFT_WHEN_MORE_ARE_FETCHED) onRunningLow?.();
+  }, [clipsLeft, onRunningLow]);
+
+  const followViewable = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    setIndex((current) => viewableItems[0]?.index ?? current);
+  }, []);
+
+  const goTo = useCallback((wanted: number) => {
+    list.current?.scrollToIndex({ index: wanted, animated: false });
+  }, []);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setHeight(layout.height);
+  }
+
+  return (
+    <View style={styles.pager} onLayout={measure}>
+      {height > 0 && (
+        <FlatList
+          ref={list}
+          testID="pager"
+          data={entries}
+          renderItem={({ item, index: pageIndex }) => (
+            <ClipPage
+              entry={item}
+              index={pageIndex}
+              isLast={pageIndex === entries.length - 1}
+              height={height}
+              player={deck?.playerFor(pageIndex, index)}
+              isCurrent={pageIndex === index}
+              canPlay={isInFront && !goalMoment.isSheetOpen}
+              onGoTo={goTo}
+            />
+          )}
+          getItemLayout={(_, place) => ({ index: place, length: height, offset: height * place })}
+          initialScrollIndex={initialIndex}
+          onViewableItemsChanged={followViewable}
+          viewabilityConfig={VIEWABILITY}
+          pagingEnabled
+          decelerationRate="fast"
+          scrollsToTop={false}
+          scrollEventThrottle={16}
+          showsVerticalScrollIndicator={false}
+          initialNumToRender={2}
+          windowSize={5}
+          // Android would otherwise take the next page's surface away, and its first frame with it.
+          removeClippedSubviews={false}
+        />
+      )}
+      {goalMoment.isSheetOpen && <GoalMetSheet onClose={goalMoment.closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+});

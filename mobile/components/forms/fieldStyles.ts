@@ -1,0 +1,21 @@
+import { BUTTON_HEIGHT } from '@/components/ui/Button';
+import { fonts } from '@/lib/fonts';
+import { radius, space, themedStyles } from '@/lib/theme';
+
+export const useFieldStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: BUTTON_HEIGHT,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.brandInk },
+  wrong: { borderColor: colors.danger },
+  input: {
+    paddingHorizontal: space.lg,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+  },
+}));

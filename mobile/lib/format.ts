@@ -1,0 +1,12 @@
+import { SECONDS_PER_MINUTE, wholeMinutes } from '@keva/core';
+
+/** "1 clip", "3 clips". */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "0:42". */
+export function clockTime(seconds: number): string {
+  const spareSeconds = Math.floor(seconds % SECONDS_PER_MINUTE);
+  return `${wholeMinutes(seconds)}:${String(spareSeconds).padStart(2, '0')}`;
+}

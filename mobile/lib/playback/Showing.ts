@@ -1,0 +1,78 @@
+import type { Clip } from '@keva/core';
+import { createStore } from 'zustand';
+import type { ClipPlayer } from './ClipPlayer';
+import type { Viewing } from './Viewing';
+
+/** One page of a pager: it borrows a player while it is near the screen, and counts what is watched. */
+export class Showing {
+  /** Whether the learner has paused it. Leaving the screen holds it still without this. */
+  readonly isPaused = createStore<boolean>(() => false);
+
+  private player: ClipPlayer | null = null;
+  private viewing: Viewing | null = null;
+  private resumeSec: number;
+
+  constructor(
+    private readonly clip: Clip,
+    private readonly startSec: number,
+    private readonly startViewing: () => Viewing,
+  ) {
+    this.resumeSec = startSec;
+  }
+
+  /** Returns the function that gives the player back. Borrowing again goes on from the same place. */
+  borrow(player: ClipPlayer): () => void {
+    this.player = player;
+    player.load(this.clip, this.resumeSec);
+    const unsubscribe = player.store.subscribe((state) => {
+      this.viewing?.observe(state);
+      if (state.phase === 'ended') this.viewing?.flush();
+    });
+
+    return () => {
+      this.hold();
+      this.resumeSec = player.store.getState().positionSec;
+      unsubscribe();
+      player.unload();
+      this.player = null;
+    };
+  }
+
+  play(): void {
+    this.viewing ??= this.startViewing();
+    this.player?.play();
+  }
+
+  /** Stops and hands over the time so far. It is not a skip, and the viewing can go on. */
+  hold(): void {
+    this.player?.pause();
+    this.viewing?.flush();
+  }
+
+  togglePause(): void {
+    this.isPaused.setState((isPaused) => !isPaused);
+  }
+
+  /** Moves to a position, from which it plays as soon as it is on screen. */
+  moveTo(positionSec: number): void {
+    this.resumeSec = positionSec;
+    this.player?.seek(positionSec);
+    this.isPaused.setState(false);
+  }
+
+  replay(): void {
+    this.viewing?.startOver();
+    this.moveTo(0);
+  }
+
+  swipeAway(): void {
+    if (!this.viewing) return;
+    this.player?.pause();
+    // Swiping past a clip that would not play says nothing about the learner's taste.
+    if (this.player?.store.getState().phase === 'failed') this.viewing.flush();
+    else this.viewing.endBySwipe();
+
+    this.viewing = null;
+    this.moveTo(this.startSec);
+  }
+}

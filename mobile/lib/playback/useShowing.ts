@@ -1,0 +1,54 @@
+import type { Clip } from '@keva/core';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccount, type Account } from '@/lib/account';
+import { deviceDate } from '@/lib/store/deviceDate';
+import type { ClipPlayer } from './ClipPlayer';
+import { useDeck } from './Deck';
+import { Showing } from './Showing';
+import { Viewing, type ViewingClock } from './Viewing';
+
+const PHONE_CLOCK: ViewingClock = {
+  steadySec: () => performance.now() / 1000,
+  timestamp: () => new Date().toISOString(),
+  localDate: deviceDate,
+};
+
+/** A clip's place in a pager. The same clip may have several, since the feed repeats. */
+export interface PagerEntry {
+  key: string;
+  clip: Clip;
+  startSec?: number;
+}
+
+/** Plays a page's clip while the page is current, can play, and is not paused. */
+export function useShowing(
+  { clip, startSec = 0 }: PagerEntry,
+  player: ClipPlayer | undefined,
+  { isCurrent, canPlay }: { isCurrent: boolean; canPlay: boolean },
+): { showing: Showing; isPaused: boolean } {
+  const account = useAccount();
+  const deck = useDeck();
+  const [showing] = useState(() => new Showing(clip, startSec, () => startViewing(account, clip)));
+  const isPaused = useStore(showing.isPaused);
+
+  useEffect(() => player && showing.borrow(player), [showing, player]);
+
+  useEffect(() => {
+    if (isCurrent && player) deck.onScreen.setState({ showing });
+  }, [deck, showing, player, isCurrent]);
+
+  useEffect(() => {
+    if (!isCurrent) showing.swipeAway();
+    else if (canPlay && !isPaused) showing.play();
+    else showing.hold();
+  }, [showing, player, isCurrent, canPlay, isPaused]);
+
+  return { showing, isPaused };
+}
+
+function startViewing({ store }: Account, clip: Clip): Viewing {
+  const { saveDraft, finishDraft } = store.getState();
+  return new Viewing(clip, PHONE_CLOCK, { newId: randomUUID, saveDraft, finish: finishDraft });
+}

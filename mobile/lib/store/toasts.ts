@@ -1,0 +1,15 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+const TOAST_MS = 4000;
+
+export const useToast = create<{ message: string | null }>(() => ({ message: null }));
+
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function showToast(message: string): void {
+  useToast.setState({ message });
+  AccessibilityInfo.announceForAccessibility(message);
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(() => useToast.setState({ message: null }), TOAST_MS);
+}

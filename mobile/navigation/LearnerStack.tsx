@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useLearner } from '@/lib/account';
+import { ChooseGoalScreen } from '@/screens/ChooseGoalScreen';
+import { ChooseRabbisScreen } from '@/screens/ChooseRabbisScreen';
+import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
+import { RabbisScreen } from '@/screens/RabbisScreen';
+import { RecapScreen } from '@/screens/RecapScreen';
+import { Stack } from './routes';
+import { Tabs } from './Tabs';
+
+export function LearnerStack(): ReactNode {
+  const hasSynced = useLearner((state) => state.synced !== null);
+  const hasGoal = useLearner((state) => state.data.goalChanges.length > 0);
+  if (!hasSynced) return <FirstSyncScreen />;
+  if (!hasGoal) return <Onboarding />;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Rabbis" component={RabbisScreen} />
+      <Stack.Screen name="Recap" component={RecapScreen} />
+    </Stack.Navigator>
+  );
+}
+
+/** The learner's data says how far they came, so they resume there on any phone. */
+function Onboarding(): ReactNode {
+  const hasRabbis = useLearner((state) => state.data.follows.length > 0);
+  return (
+    <Stack.Navigator
+      initialRouteName={hasRabbis ? 'ChooseGoal' : 'ChooseRabbis'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="ChooseRabbis" component={ChooseRabbisScreen} />
+      <Stack.Screen name="ChooseGoal" component={ChooseGoalScreen} />
+    </Stack.Navigator>
+  );
+}
