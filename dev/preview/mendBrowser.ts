@@ -1,0 +1,46 @@
+import { TextInput } from 'react-native';
+
+const STYLES = `
+  /* A gesture detector would otherwise keep the pager from scrolling by touch. */
+  [data-testid='tap-surface'] { touch-action: pan-y !important; }
+  [data-testid='drag-handle'] { touch-action: none !important; }
+  /* Fields draw their own focus. */
+  input { outline: none; }
+`;
+
+/** Makes a browser behave as a phone does, where the app would otherwise trip on the difference. */
+export function mendBrowser(): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
+
+  // A text field in a sheet asks for the focused input by a name that only phones have.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  loadVideoAsPhonesDo();
+  playWithoutFirstTap();
+}
+
+function loadVideoAsPhonesDo(): void {
+  // expo-video sets `src` as it loads a clip and again as it renders, which would restart the clip.
+  const { setAttribute } = Element.prototype;
+  HTMLVideoElement.prototype.setAttribute = function (name, value) {
+    if (this.getAttribute(name) !== value) setAttribute.call(this, name, value);
+  };
+
+  // A phone's player reports "loading" for each new clip. Here it would keep the last clip's status.
+  const reportLoading = ({ target }: Event): unknown => target?.dispatchEvent(new Event('waiting'));
+  document.addEventListener('loadstart', reportLoading, { capture: true });
+}
+
+/** A browser refuses sound until the page is tapped, so video starts muted until then. */
+function playWithoutFirstTap(): void {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    this.muted = !navigator.userActivation.hasBeenActive;
+    // A pause or a failed load rejects this promise too, and the app hears of both by events.
+    return play.call(this).catch(() => {});
+  };
+
+  const unmute = (): void =>
+    document.querySelectorAll('video').forEach((video) => (video.muted = false));
+  addEventListener('click', unmute, { once: true, capture: true });
+}
