@@ -25,6 +25,7 @@ export function App({ services }: { services: Services }): ReactNode {
 
   useEffect(() => {
     void session.restore();
+    return () => session.close();
   }, [session]);
 
   useEffect(() => {

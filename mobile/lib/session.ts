@@ -38,6 +38,11 @@ export class Session {
     await this.open(reply);
   }
 
+  /** Android can mount the app anew in the same process, and two accounts must never run at once. */
+  close(): void {
+    this.store.getState().account?.close();
+  }
+
   private async open(reply: SignInReply): Promise<void> {
     const account = await openAccount(this.services, reply, () => void this.expire(account));
     this.store.setState({ account });

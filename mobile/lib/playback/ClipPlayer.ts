@@ -42,6 +42,7 @@ export class ClipPlayer {
   private current: Load | null = null;
   private lastReplace: Promise<void> = Promise.resolve();
   private wantsToPlay = false;
+  private isNativePlaying = false;
   private isReleased = false;
   private stallTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -75,15 +76,13 @@ export class ClipPlayer {
 
   pause(): void {
     this.wantsToPlay = false;
-    this.onPlayingChange(false);
     this.obeyIntent();
   }
 
   seek(positionSec: number): void {
     const { phase } = this.store.getState();
     this.store.setState({ positionSec, phase: phase === 'ended' ? 'ready' : phase });
-    if (!this.isLoaded()) return;
-    this.video.currentTime = positionSec;
+    if (this.isLoaded()) this.video.currentTime = positionSec;
     this.obeyIntent();
   }
 
@@ -109,6 +108,7 @@ export class ClipPlayer {
   }
 
   private obeyIntent(): void {
+    this.reportPlaying();
     this.watchForStall();
     if (!this.isLoaded()) return;
 
@@ -140,10 +140,18 @@ export class ClipPlayer {
   }
 
   private onPlayingChange(isPlaying: boolean): void {
-    if (!this.isLoaded() || isPlaying === this.store.getState().isPlaying) return;
-    if (isPlaying) this.store.setState({ isPlaying: this.wantsToPlay });
-    // Reading the position blocks on Android, so it is read only here, to catch the last moments.
-    else this.store.setState({ isPlaying, positionSec: this.video.currentTime });
+    this.isNativePlaying = isPlaying;
+    this.reportPlaying();
+  }
+
+  /** A pause is reported at once, without waiting for the native player to confirm it. */
+  private reportPlaying(): void {
+    const isPlaying = this.isNativePlaying && this.isLoaded() && this.shouldPlay();
+    if (isPlaying === this.store.getState().isPlaying) return;
+    // Reading the position blocks on Android, so it is read only to catch the moments before a stop.
+    this.store.setState(
+      isPlaying ? { isPlaying } : { isPlaying, positionSec: this.video.currentTime },
+    );
   }
 
   private onStatus(status: VideoPlayerStatus): void {

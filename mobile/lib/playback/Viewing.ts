@@ -5,12 +5,13 @@ const COMPLETION_SHARE = 0.9;
 const SEEK_THRESHOLD_SEC = 1;
 /** A player reports its start a moment late. This keeps a 40-second clip from counting as 39. */
 const REPORTING_LAG_SEC = 0.25;
+const HALF_SECOND_MS = 500;
 
 export interface ViewingClock {
   /** Seconds on a clock that the learner cannot set and that never goes back. */
   steadySec(): number;
-  timestamp(): string;
-  localDate(): LocalDate;
+  now(): Date;
+  dateAt(instant: Date): LocalDate;
 }
 
 export interface ViewingLog {
@@ -55,9 +56,7 @@ export class Viewing {
 
   /** Hands over what has been counted. The viewing may go on, in a new event. */
   flush(): void {
-    if (this.event && (this.event.watchedSec > 0 || this.event.completed)) {
-      this.log.finish(this.event);
-    }
+    if (this.event) this.log.finish(this.event);
     this.event = null;
   }
 
@@ -78,7 +77,6 @@ export class Viewing {
   private startStretch(fromSec: number, now: number): void {
     this.stretch = { fromSec, startedAt: now, playedSec: 0, lastSec: fromSec, lastAt: now };
     this.stretches.push(this.stretch);
-    this.followDate();
   }
 
   private extend(stretch: Stretch, positionSec: number, now: number): void {
@@ -97,6 +95,7 @@ export class Viewing {
 
     this.countedSec += newSec;
     this.isCompleted ||= completesNow;
+    if (this.event?.localDate !== this.dateOfLastSecond()) this.flush();
     const event = this.event ?? this.newEvent();
     this.event = {
       ...event,
@@ -104,14 +103,11 @@ export class Viewing {
       completed: event.completed || completesNow,
     };
     this.log.saveDraft(this.event);
-    // Asked after counting, so that a second belongs to the day on which it began.
-    this.followDate();
   }
 
-  private followDate(): void {
-    if (this.event?.localDate === this.clock.localDate()) return;
-    this.flush();
-    this.event = this.newEvent();
+  /** A second belongs to the day that holds its middle. */
+  private dateOfLastSecond(): LocalDate {
+    return this.clock.dateAt(new Date(this.clock.now().getTime() - HALF_SECOND_MS));
   }
 
   private newEvent(): WatchEvent {
@@ -121,8 +117,8 @@ export class Viewing {
       watchedSec: 0,
       completed: false,
       skipped: false,
-      localDate: this.clock.localDate(),
-      createdAt: this.clock.timestamp(),
+      localDate: this.dateOfLastSecond(),
+      createdAt: this.clock.now().toISOString(),
     };
   }
 }

@@ -11,8 +11,8 @@ import { Viewing, type ViewingClock } from './Viewing';
 
 const PHONE_CLOCK: ViewingClock = {
   steadySec: () => performance.now() / 1000,
-  timestamp: () => new Date().toISOString(),
-  localDate: deviceDate,
+  now: () => new Date(),
+  dateAt: deviceDate,
 };
 
 /** A clip's place in a pager. The same clip may have several, since the feed repeats. */

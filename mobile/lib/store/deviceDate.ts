@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 const MINUTE_MS = 60_000;
 
 /** The one place that reads the phone's date. */
-export function deviceDate(): LocalDate {
-  return localDateAt(new Date());
+export function deviceDate(instant = new Date()): LocalDate {
+  return localDateAt(instant);
 }
 
 export function deviceTimeZone(): string {

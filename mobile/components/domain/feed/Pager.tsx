@@ -60,7 +60,7 @@ export function Pager({
   }
 
   return (
-    <View style={styles.pager} onLayout={measure}>
+    <View testID="pager-frame" style={styles.pager} onLayout={measure}>
       {height > 0 && (
         <FlatList
           ref={list}

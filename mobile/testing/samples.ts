@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { CLIP_SEC } from './expoVideo';
+
+export const MONDAY = '2027-01-11';
+export const RABBI = { id: randomUUID(), name: 'Rabbi A. Lev', photoUrl: 'https://keva.test/lev' };
+
+export function clipNamed(title, fields) {
+  return {
+    id: randomUUID(),
+    title,
+    topics: ['Habits'],
+    durationSec: CLIP_SEC,
+    hasTranscript: false,
+    rabbi: RABBI,
+    videoUrl: `https://keva.test/${title}.mp4`,
+    thumbnailUrl: `https://keva.test/${title}.jpg`,
+    ...fields,
+  };
+}
+
+export function watchEvent(watchedSec, fields) {
+  return {
+    id: randomUUID(),
+    clipId: randomUUID(),
+    watchedSec,
+    completed: false,
+    skipped: false,
+    localDate: MONDAY,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+}
+
+export function goalOf(dailyGoalMinutes) {
+  return { dailyGoalMinutes, localDate: '2027-01-01', changedAt: '2027-01-01T12:00:00.000Z' };
+}
+
+export function dayOf(localDate, watchedSec, clipsCompleted = 0) {
+  return { localDate, watchedSec, clipsCompleted };
+}
