@@ -2,8 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { migrateDatabase, openDatabase } from '@keva/server/src/config/database';
-import type { Mailer } from '@keva/server/src/lib/mailer';
+import { migrateDatabase, openDatabase } from '@keva/server/config/database';
+import type { Mailer } from '@keva/server/lib/mailer';
 import { pino } from 'pino';
 import { createDatabaseIfMissing, devDatabaseUrl, exitWithDatabaseAdvice } from './server/database';
 import { startDevServer } from './server/devServer';

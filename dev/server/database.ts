@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { rootCause } from '@keva/server/src/lib/faults';
-import { createDatabase, runOnce } from '@keva/server/src/testing/scratchDatabase';
+import { rootCause } from '@keva/server/lib/faults';
+import { createDatabase, runOnce } from '@keva/server/testing/scratchDatabase';
 
 const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/keva';
 const ENV_FILE = new URL('../../.env', import.meta.url);

@@ -1,6 +1,6 @@
-import { createApp } from '@keva/server/src/app';
-import type { Parts } from '@keva/server/src/config/parts';
-import { listen, type Listening } from '@keva/server/src/lib/listen';
+import { createApp } from '@keva/server/app';
+import type { Parts } from '@keva/server/config/parts';
+import { listen, type Listening } from '@keva/server/lib/listen';
 import cors from 'cors';
 import express, { type RequestHandler } from 'express';
 import onHeaders from 'on-headers';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { Cue } from '@keva/core';
-import type { Sql } from '@keva/server/src/config/database';
-import { clips, rabbis, transcriptCues } from '@keva/server/src/models/tables';
+import type { Sql } from '@keva/server/config/database';
+import { clips, rabbis, transcriptCues } from '@keva/server/models/tables';
 
 export type SampleClip = typeof clips.$inferSelect & { cues: Cue[] };
 

@@ -7,13 +7,13 @@ import {
   weekStartOf,
   type LocalDate,
 } from '@keva/core';
-import { inTransaction, type Database, type Sql } from '@keva/server/src/config/database';
-import type { ClipEvent } from '@keva/server/src/lib/affinity';
-import { addFollow } from '@keva/server/src/models/follows';
-import { changeGoal } from '@keva/server/src/models/goals';
-import { loadHistory } from '@keva/server/src/models/history';
-import { findOrCreateLearner } from '@keva/server/src/models/learners';
-import { recordEvents } from '@keva/server/src/models/watchEvents';
+import { inTransaction, type Database, type Sql } from '@keva/server/config/database';
+import type { ClipEvent } from '@keva/server/lib/affinity';
+import { addFollow } from '@keva/server/models/follows';
+import { changeGoal } from '@keva/server/models/goals';
+import { loadHistory } from '@keva/server/models/history';
+import { findOrCreateLearner } from '@keva/server/models/learners';
+import { recordEvents } from '@keva/server/models/watchEvents';
 import { sampleCatalogue, visibleSampleClips } from './sampleCatalogue';
 
 export const NEW_LOGIN = 'new@example.com';

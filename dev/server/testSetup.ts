@@ -1,4 +1,4 @@
-import { createScratchDatabase } from '@keva/server/src/testing/scratchDatabase';
+import { createScratchDatabase } from '@keva/server/testing/scratchDatabase';
 import { devDatabaseUrl, exitWithDatabaseAdvice } from './database';
 
 /** Tries the database first, so that a missing one is one clear line and not hundreds of failures. */

@@ -6,7 +6,7 @@ const STOP_GRACE_MS = 5000;
 export interface Listening {
   port: number;
   /** Takes no new request, and gives those under way a few seconds to finish. */
-  stop(): Promise<void>;
+  stop(graceMs?: number): Promise<void>;
 }
 
 export async function listen(app: RequestListener, port: number): Promise<Listening> {
@@ -16,8 +16,8 @@ export async function listen(app: RequestListener, port: number): Promise<Listen
 
   return {
     port: address && typeof address === 'object' ? address.port : port,
-    async stop() {
-      const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
+    async stop(graceMs = STOP_GRACE_MS) {
+      const deadline = setTimeout(() => server.closeAllConnections(), graceMs);
       await once(server.close(), 'close');
       clearTimeout(deadline);
     },
