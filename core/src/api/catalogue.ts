@@ -39,6 +39,8 @@ export const cueSchema = timingSchema.extend({
   words: z.array(timingSchema.extend({ w: z.string() })),
 });
 
+export const transcriptSchema = z.object({ cues: z.array(cueSchema) });
+
 export type Cue = z.infer<typeof cueSchema>;
 export type RabbiSummary = z.infer<typeof rabbiSummarySchema>;
 export type Rabbi = z.infer<typeof rabbiSchema>;

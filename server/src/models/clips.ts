@@ -1,8 +1,9 @@
-import type { Clip, ClipMedia } from '@keva/core';
-import { eq, inArray } from 'drizzle-orm';
+import type { Clip, ClipMedia, Cue } from '@keva/core';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Sql } from '../config/database';
+import { LIST_PAGE_SIZE } from '../lib/paging';
 import { Refusal } from '../lib/refusal';
-import { visibleClips } from './tables';
+import { transcriptCues, visibleClips } from './tables';
 
 /** A clip before it is given its URLs. */
 export type ClipRow = Omit<Clip, keyof ClipMedia>;
@@ -32,6 +33,31 @@ export async function requireClip(db: Sql, id: string): Promise<ClipRow> {
   const [clip] = await findClips(db, [id]);
   if (!clip) throw new Refusal('not_found', GONE);
   return clip;
+}
+
+/** Newest first, starting after the clip whose id is the cursor. */
+export function listClipsOfRabbi(
+  db: Sql,
+  rabbiId: string,
+  cursor: string | undefined,
+): Promise<ClipRow[]> {
+  const afterCursor = sql`
+    (published_at, id) < (SELECT published_at, id FROM clips WHERE id = ${cursor})`;
+  return db
+    .select(CLIP_FIELDS)
+    .from(visibleClips)
+    .where(and(eq(visibleClips.rabbiId, rabbiId), afterCursor.if(cursor)))
+    .orderBy(desc(visibleClips.publishedAt), desc(visibleClips.id))
+    .limit(LIST_PAGE_SIZE);
+}
+
+export function listCues(db: Sql, clipId: string): Promise<Cue[]> {
+  const { index, startMs, endMs, text, words } = transcriptCues;
+  return db
+    .select({ index, startMs, endMs, text, words })
+    .from(transcriptCues)
+    .where(eq(transcriptCues.clipId, clipId))
+    .orderBy(startMs, index);
 }
 
 export async function requireMediaKeys(

@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import type { Parts } from '../config/parts';
-import { getClipMedia } from '../controllers/clips';
+import { getClip, getClipMedia, getTranscript } from '../controllers/clips';
 import { getFeed } from '../controllers/feed';
-import { getRabbis } from '../controllers/rabbis';
+import { getClipsOfRabbi, getRabbi, getRabbis } from '../controllers/rabbis';
 import { getSearch } from '../controllers/search';
 import { requireLearner } from '../middleware/requireLearner';
 
@@ -12,5 +12,9 @@ export function catalogueRoutes(parts: Parts): Router {
     .get('/feed', signedIn, getFeed(parts))
     .get('/search', signedIn, getSearch(parts))
     .get('/rabbis', signedIn, getRabbis(parts))
+    .get('/rabbis/:rabbiId', signedIn, getRabbi(parts))
+    .get('/rabbis/:rabbiId/clips', signedIn, getClipsOfRabbi(parts))
+    .get('/clips/:clipId', signedIn, getClip(parts))
+    .get('/clips/:clipId/transcript', signedIn, getTranscript(parts))
     .get('/clips/:clipId/media', signedIn, getClipMedia(parts));
 }

@@ -1,0 +1,46 @@
+import { beforeEach, expect, it } from 'vitest';
+import { signIn } from '../testing/learner';
+import { addClip, addCues, withdrawClip } from '../testing/operator';
+import { useTestServer } from '../testing/testServer';
+
+const server = useTestServer();
+let phone, clipId;
+
+beforeEach(async () => {
+  clipId = await addClip(server);
+  phone = await signIn(server);
+});
+
+const hasTranscript = async () => (await phone.get(`/clips/${clipId}`)).body.hasTranscript;
+
+it('has a transcript once the operator adds cues', async () => {
+  await addCues(server, clipId, ['Start today.']);
+
+  expect(await hasTranscript()).toBe(true);
+});
+
+it('has no transcript once its cues are deleted', async () => {
+  await addCues(server, clipId, ['Start today.']);
+
+  await server.query('DELETE FROM transcript_cues');
+
+  expect(await hasTranscript()).toBe(false);
+});
+
+it('gives the cues in the order that they are spoken', async () => {
+  await addCues(server, clipId, ['First.', 'Second.']);
+
+  expect((await phone.get(`/clips/${clipId}/transcript`)).body.cues).toMatchObject([
+    { startMs: 0, text: 'First.' },
+    { startMs: 5000, text: 'Second.' },
+  ]);
+});
+
+it.each(['', '/media', '/transcript'])(
+  'has nothing at /clips/:id%s once withdrawn',
+  async (part) => {
+    await withdrawClip(server, clipId);
+
+    expect((await phone.get(`/clips/${clipId}${part}`)).status).toBe(404);
+  },
+);
