@@ -10,3 +10,8 @@ export function clockTime(seconds: number): string {
   const spareSeconds = Math.floor(seconds % SECONDS_PER_MINUTE);
   return `${wholeMinutes(seconds)}:${String(spareSeconds).padStart(2, '0')}`;
 }
+
+/** "Rabbi A. Lev · 0:58". */
+export function withLength(words: string | undefined, durationSec: number): string {
+  return [words, clockTime(durationSec)].filter(Boolean).join(' · ');
+}

@@ -3,8 +3,14 @@ import { useLearner } from '@/lib/account';
 import { ChooseGoalScreen } from '@/screens/ChooseGoalScreen';
 import { ChooseRabbisScreen } from '@/screens/ChooseRabbisScreen';
 import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
+import { RabbiClipsScreen } from '@/screens/RabbiClipsScreen';
+import { RabbiScreen } from '@/screens/RabbiScreen';
 import { RabbisScreen } from '@/screens/RabbisScreen';
 import { RecapScreen } from '@/screens/RecapScreen';
+import { SearchHitsScreen } from '@/screens/SearchHitsScreen';
+import { SearchScreen } from '@/screens/SearchScreen';
+import { TopicScreen } from '@/screens/TopicScreen';
+import { TranscriptScreen } from '@/screens/TranscriptScreen';
 import { Stack } from './routes';
 import { Tabs } from './Tabs';
 
@@ -18,6 +24,12 @@ export function LearnerStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Rabbis" component={RabbisScreen} />
+      <Stack.Screen name="Rabbi" component={RabbiScreen} />
+      <Stack.Screen name="RabbiClips" component={RabbiClipsScreen} />
+      <Stack.Screen name="Topic" component={TopicScreen} />
+      <Stack.Screen name="Transcript" component={TranscriptScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="SearchHits" component={SearchHitsScreen} />
       <Stack.Screen name="Recap" component={RecapScreen} />
     </Stack.Navigator>
   );

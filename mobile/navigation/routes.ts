@@ -1,9 +1,12 @@
-import type { Recap } from '@keva/core';
+import type { Clip, RabbiSummary, Recap, TranscriptHit } from '@keva/core';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+
+/** A clip, and the place that its player had reached. */
+export type Moment = { clip: Clip; positionMs: number };
 
 export type TabRoutes = {
   Feed: undefined;
@@ -18,6 +21,12 @@ export type Routes = {
   ChooseGoal: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   Rabbis: undefined;
+  Rabbi: { rabbi: RabbiSummary };
+  RabbiClips: { rabbi: RabbiSummary; index: number };
+  Topic: { topic: string };
+  Transcript: Moment;
+  Search: undefined;
+  SearchHits: { text: string; hits: TranscriptHit[]; index: number };
   Recap: { recap: Recap };
 };
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +9,11 @@ import { Stage } from '@/components/domain/feed/Stage';
 import { GoalPill } from '@/components/domain/goal/GoalPill';
 import { RecapOffer } from '@/components/domain/seder/RecapOffer';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { useLearner } from '@/lib/account';
 
 export function FeedScreen(): ReactNode {
+  const navigation = useNavigation();
   const [tab, setTab] = useState<FeedTab>('foryou');
 
   const header = (
@@ -18,7 +21,12 @@ export function FeedScreen(): ReactNode {
       <View style={styles.bar}>
         <GoalPill />
         <FeedTabs chosen={tab} onChoose={setTab} />
-        <View />
+        <RoundButton
+          bare
+          label="Search"
+          icon={IconSearch}
+          onPress={() => navigation.navigate('Search')}
+        />
       </View>
       <RecapOffer />
     </>

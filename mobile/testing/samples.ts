@@ -38,3 +38,13 @@ export function goalOf(dailyGoalMinutes) {
 export function dayOf(localDate, watchedSec, clipsCompleted = 0) {
   return { localDate, watchedSec, clipsCompleted };
 }
+
+/** A cue whose words follow one another, each `wordMs` long. */
+export function cueSaying(text, startMs, wordMs = 300) {
+  const words = text.split(' ').map((w, place) => ({
+    w,
+    startMs: startMs + place * wordMs,
+    endMs: startMs + (place + 1) * wordMs,
+  }));
+  return { index: startMs, startMs, endMs: words.at(-1).endMs, text, words };
+}

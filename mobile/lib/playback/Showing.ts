@@ -31,11 +31,15 @@ export class Showing {
 
     return () => {
       this.hold();
-      this.resumeSec = player.store.getState().positionSec;
+      this.resumeSec = this.positionSec();
       unsubscribe();
       player.unload();
       this.player = null;
     };
+  }
+
+  positionSec(): number {
+    return this.player?.store.getState().positionSec ?? this.resumeSec;
   }
 
   play(): void {

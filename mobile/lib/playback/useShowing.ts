@@ -15,22 +15,20 @@ const PHONE_CLOCK: ViewingClock = {
   dateAt: deviceDate,
 };
 
-/** A clip's place in a pager. The same clip may have several, since the feed repeats. */
-export interface PagerEntry {
-  key: string;
-  clip: Clip;
-  startSec?: number;
-}
+/** A search hit starts partway through. */
+export type PagerClip = Clip & { startSec?: number };
 
 /** Plays a page's clip while the page is current, can play, and is not paused. */
 export function useShowing(
-  { clip, startSec = 0 }: PagerEntry,
+  clip: PagerClip,
   player: ClipPlayer | undefined,
   { isCurrent, canPlay }: { isCurrent: boolean; canPlay: boolean },
 ): { showing: Showing; isPaused: boolean } {
   const account = useAccount();
   const deck = useDeck();
-  const [showing] = useState(() => new Showing(clip, startSec, () => startViewing(account, clip)));
+  const [showing] = useState(
+    () => new Showing(clip, clip.startSec ?? 0, () => startViewing(account, clip)),
+  );
   const isPaused = useStore(showing.isPaused);
 
   useEffect(() => player && showing.borrow(player), [showing, player]);

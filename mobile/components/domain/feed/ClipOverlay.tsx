@@ -3,8 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Meter } from '@/components/ui/Meter';
 import type { ClipPlayer } from '@/lib/playback/ClipPlayer';
+import type { Showing } from '@/lib/playback/Showing';
 import { usePlayerState } from '@/lib/playback/usePlayerState';
+import { useCaptionsChoice } from '@/lib/store/captions';
 import { space } from '@/lib/theme';
+import { Captions } from './Captions';
+import { ClipActions } from './ClipActions';
 import { ClipDetails } from './ClipDetails';
 import { Fading } from './Fading';
 import type { FadingControls } from './useFadingControls';
@@ -13,17 +17,23 @@ interface Props {
   clip: Clip;
   /** Given only while this is the current page. */
   player: ClipPlayer | undefined;
+  showing: Showing;
   controls: FadingControls;
   children: ReactNode;
 }
 
-export function ClipOverlay({ clip, player, controls, children }: Props): ReactNode {
+export function ClipOverlay({ clip, player, showing, controls, children }: Props): ReactNode {
+  const { areCaptionsOn } = useCaptionsChoice();
   return (
     <View style={styles.overlay}>
       <View style={styles.columns}>
         <View style={styles.words}>
+          {areCaptionsOn && <Captions clip={clip} player={player} />}
           <ClipDetails clip={clip} controls={controls} />
         </View>
+        <Fading controls={controls} style={styles.rail}>
+          <ClipActions clip={clip} showing={showing} />
+        </Fading>
       </View>
       {children}
       <Fading controls={controls}>
@@ -53,5 +63,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  rail: { gap: space.sm, marginRight: -space.sm, marginBottom: space.xs },
   words: { flex: 1, pointerEvents: 'box-none' },
 });

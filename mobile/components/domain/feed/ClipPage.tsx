@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ClipPlayer } from '@/lib/playback/ClipPlayer';
 import { usePlayerState } from '@/lib/playback/usePlayerState';
-import { useShowing, type PagerEntry } from '@/lib/playback/useShowing';
+import { useShowing, type PagerClip } from '@/lib/playback/useShowing';
 import { ClipOverlay } from './ClipOverlay';
 import { ClipPicture } from './ClipPicture';
 import { PlaybackNotice } from './PlaybackNotice';
@@ -11,7 +11,7 @@ import { TapSurface } from './TapSurface';
 import { useFadingControls } from './useFadingControls';
 
 interface Props {
-  entry: PagerEntry;
+  clip: PagerClip;
   index: number;
   isLast: boolean;
   height: number;
@@ -23,8 +23,8 @@ interface Props {
 }
 
 export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
-  const { entry, index, isLast, height, player, isCurrent, canPlay, onGoTo } = props;
-  const { showing, isPaused } = useShowing(entry, player, { isCurrent, canPlay });
+  const { clip, index, isLast, height, player, isCurrent, canPlay, onGoTo } = props;
+  const { showing, isPaused } = useShowing(clip, player, { isCurrent, canPlay });
   const phase = usePlayerState(player, (state) => state.phase);
   const isResting = phase === 'ended' || phase === 'failed';
   const controls = useFadingControls(isCurrent && canPlay && !isPaused && !isResting);
@@ -40,9 +40,14 @@ export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
       testID={isCurrent ? 'current-clip' : undefined}
       style={[styles.page, { height }]}
     >
-      <ClipPicture clip={entry.clip} player={player} />
+      <ClipPicture clip={clip} player={player} />
       <TapSurface onTap={tap} />
-      <ClipOverlay clip={entry.clip} player={isCurrent ? player : undefined} controls={controls}>
+      <ClipOverlay
+        clip={clip}
+        player={isCurrent ? player : undefined}
+        showing={showing}
+        controls={controls}
+      >
         <ReaderControls
           isPaused={isPaused}
           onTogglePause={() => showing.togglePause()}

@@ -1,5 +1,5 @@
 import IconBook2 from '@tabler/icons-react-native/IconBook2';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { useFeed, type FeedScope } from '@/lib/queries/feed';
@@ -10,16 +10,13 @@ import { PagerSkeleton } from './PagerSkeleton';
 /** An endless feed. */
 export function Feed({ scope }: { scope: FeedScope }): ReactNode {
   const feed = useFeed(scope);
-  const entries = useMemo(
-    () => feed.data?.map((clip, place) => ({ key: `${place}`, clip })),
-    [feed.data],
-  );
+  const clips = feed.data;
 
-  if (!entries && feed.failureReason) {
+  if (!clips && feed.failureReason) {
     return <LoadFailure query={{ error: feed.failureReason, refetch: feed.refetch }} />;
   }
-  if (!entries) return <PagerSkeleton />;
-  if (entries.length === 0) {
+  if (!clips) return <PagerSkeleton />;
+  if (clips.length === 0) {
     return (
       <EmptyState
         icon={IconBook2}
@@ -29,5 +26,5 @@ export function Feed({ scope }: { scope: FeedScope }): ReactNode {
       />
     );
   }
-  return <Pager entries={entries} onRunningLow={() => loadMore(feed)} />;
+  return <Pager clips={clips} onRunningLow={() => loadMore(feed)} />;
 }

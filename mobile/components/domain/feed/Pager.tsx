@@ -5,7 +5,7 @@ import { useGoalMoment } from '@/components/domain/goal/useGoalMoment';
 import { useIsInFront } from '@/lib/hooks/useIsInFront';
 import { useBorrowedDeck } from '@/lib/playback/Deck';
 import { usePlayerState } from '@/lib/playback/usePlayerState';
-import type { PagerEntry } from '@/lib/playback/useShowing';
+import type { PagerClip } from '@/lib/playback/useShowing';
 import { ClipPage } from './ClipPage';
 
 const CLIPS_LEFT_WHEN_MORE_ARE_FETCHED = 3;
@@ -13,20 +13,15 @@ const CLIPS_LEFT_WHEN_MORE_ARE_FETCHED = 3;
 const VIEWABILITY = { itemVisiblePercentThreshold: 60 };
 
 interface Props {
-  entries: PagerEntry[];
+  clips: PagerClip[];
   initialIndex?: number;
   onIndexChange?: (index: number) => void;
   onRunningLow?: () => void;
 }
 
 /** The one full-screen pager, behind every feed and every list that plays. */
-export function Pager({
-  entries,
-  initialIndex = 0,
-  onIndexChange,
-  onRunningLow,
-}: Props): ReactNode {
-  const list = useRef<FlatList<PagerEntry>>(null);
+export function Pager({ clips, initialIndex = 0, onIndexChange, onRunningLow }: Props): ReactNode {
+  const list = useRef<FlatList<PagerClip>>(null);
   const [height, setHeight] = useState(0);
   const [index, setIndex] = useState(initialIndex);
   const isInFront = useIsInFront();
@@ -42,7 +37,7 @@ export function Pager({
   });
   useEffect(() => reportBreak(), [index, hasEnded]);
 
-  const clipsLeft = entries.length - 1 - index;
+  const clipsLeft = clips.length - 1 - index;
   useEffect(() => {
     if (clipsLeft <= CLIPS_LEFT_WHEN_MORE_ARE_FETCHED) onRunningLow?.();
   }, [clipsLeft, onRunningLow]);
@@ -65,12 +60,14 @@ export function Pager({
         <FlatList
           ref={list}
           testID="pager"
-          data={entries}
+          data={clips}
+          // A feed that repeats holds the same clip in several places.
+          keyExtractor={(clip, place) => `${place} ${clip.id}`}
           renderItem={({ item, index: pageIndex }) => (
             <ClipPage
-              entry={item}
+              clip={item}
               index={pageIndex}
-              isLast={pageIndex === entries.length - 1}
+              isLast={pageIndex === clips.length - 1}
               height={height}
               player={deck?.playerFor(pageIndex, index)}
               isCurrent={pageIndex === index}
