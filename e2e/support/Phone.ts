@@ -21,6 +21,7 @@ export class Phone {
   constructor(page, devTools, backend) {
     Object.assign(this, { page, devTools, backend });
     this.clip = page.getByTestId('current-clip').filter({ visible: true });
+    this.spokenWord = this.clip.getByTestId('spoken-word');
   }
 
   launch(options = {}) {
@@ -46,6 +47,10 @@ export class Phone {
 
   openTab(name) {
     return this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  async goBack(screens = 1) {
+    for (let count = 0; count < screens; count += 1) await this.tap('Back');
   }
 
   async signIn(options) {
@@ -120,6 +125,29 @@ export class Phone {
         timeout: 70_000,
       })
       .toBeGreaterThan(seconds);
+  }
+
+  turnOnCaptions() {
+    return this.page.getByRole('switch', { name: 'Captions' }).click();
+  }
+
+  /** The next word to turn gold, and where the video is at that moment. */
+  nextSpokenWord() {
+    return this.clip.evaluate(async (clip) => {
+      const spokenWord = () => clip.querySelector('[data-testid=spoken-word]');
+      const before = spokenWord();
+      while (!spokenWord() || spokenWord() === before) await new Promise(requestAnimationFrame);
+      return {
+        text: spokenWord().textContent.trim(),
+        positionMs: clip.querySelector('video').currentTime * 1000,
+      };
+    });
+  }
+
+  async playFromTranscript(cue) {
+    await this.tap('Transcript');
+    await this.page.getByRole('button', { name: cue.text }).click();
+    await this.expectPlaying();
   }
 
   async search(tab, text) {

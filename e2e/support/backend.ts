@@ -51,6 +51,8 @@ export async function startBackend() {
       server = await startDevServer(parts, port);
     },
     async stop() {
+      // Requests that are cut short here are no fault of the server's.
+      parts.logger.level = 'silent';
       await backend.goDown();
       await drop();
     },

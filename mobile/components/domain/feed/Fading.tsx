@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Touchable } from '@/components/ui/Touchable';
 import type { FadingControls } from './useFadingControls';
 
 interface Props extends Pick<ViewProps, 'style' | 'children'> {
@@ -11,12 +12,13 @@ interface Props extends Pick<ViewProps, 'style' | 'children'> {
 export function Fading({ controls: { areShown, wake }, style, children }: Props): ReactNode {
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(areShown ? 1 : 0) }));
   return (
-    <Animated.View onTouchEnd={wake} style={[style, fade]}>
+    <Animated.View onTouchEnd={areShown ? wake : undefined} style={[style, fade]}>
       {children}
       {!areShown && (
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={wake}
+        <Touchable
+          label="Show controls"
+          haptic={null}
+          onPress={wake}
           style={StyleSheet.absoluteFill}
         />
       )}
