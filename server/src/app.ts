@@ -7,6 +7,7 @@ import { logRequests } from './middleware/logRequests';
 import { accountRoutes } from './routes/account';
 import { catalogueRoutes } from './routes/catalogue';
 import { learningRoutes } from './routes/learning';
+import { libraryRoutes } from './routes/library';
 import { openRoutes } from './routes/open';
 
 export function createApp(parts: Parts): Express {
@@ -19,6 +20,7 @@ export function createApp(parts: Parts): Express {
   app.use(accountRoutes(parts));
   app.use(catalogueRoutes(parts));
   app.use(learningRoutes(parts));
+  app.use(libraryRoutes(parts));
 
   app.use(refuseUnknownPath, answerErrors(parts));
   return app;

@@ -1,17 +1,14 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
+import { idSchema, withoutInvisibleMarks } from './fields';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const CODE_TRY_LIMIT = 3;
 const EMAIL_LENGTH_LIMIT = 254;
 
-// Text copied from a Hebrew page or message carries invisible direction marks.
-const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-
 export const emailAddressSchema = z
   .string('Enter your email address.')
-  .transform((address) => address.replace(INVISIBLE_MARKS, '').replace(/[‘’]/g, "'"))
+  .transform((address) => withoutInvisibleMarks(address).replace(/[‘’]/g, "'"))
   .transform((address) => address.trim().toLowerCase())
   .pipe(
     z

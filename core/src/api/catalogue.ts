@@ -17,7 +17,8 @@ export const rabbiPageSchema = z.object({
 
 export const clipMediaSchema = z.object({ videoUrl: z.string(), thumbnailUrl: z.string() });
 
-export const clipSchema = clipMediaSchema.extend({
+/** A clip without its signed URLs, so it may be stored. */
+export const clipFactsSchema = z.object({
   id: idSchema,
   title: z.string(),
   topics: z.array(z.string()),
@@ -25,6 +26,10 @@ export const clipSchema = clipMediaSchema.extend({
   hasTranscript: z.boolean(),
   rabbi: rabbiSummarySchema,
 });
+
+export const clipSchema = clipFactsSchema.extend(clipMediaSchema.shape);
+
+export const clipLookupReplySchema = z.object({ clips: z.array(clipFactsSchema) });
 
 export const clipPageSchema = z.object({
   clips: z.array(clipSchema),
@@ -46,5 +51,6 @@ export type RabbiSummary = z.infer<typeof rabbiSummarySchema>;
 export type Rabbi = z.infer<typeof rabbiSchema>;
 export type RabbiPage = z.infer<typeof rabbiPageSchema>;
 export type ClipMedia = z.infer<typeof clipMediaSchema>;
+export type ClipFacts = z.infer<typeof clipFactsSchema>;
 export type Clip = z.infer<typeof clipSchema>;
 export type ClipPage = z.infer<typeof clipPageSchema>;

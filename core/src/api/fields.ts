@@ -9,3 +9,8 @@ export const localDateSchema = z.iso.date('That date does not exist. Use YYYY-MM
 export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'That is not an ISO 8601 timestamp.' })
   .transform((timestamp) => new Date(timestamp).toISOString());
+
+/** Text copied from a Hebrew page or message carries invisible direction marks. */
+export function withoutInvisibleMarks(text: string): string {
+  return text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');
+}

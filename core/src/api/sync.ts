@@ -3,6 +3,7 @@ import { DAY_STATUSES } from '../rules/streak';
 import { rabbiSummarySchema } from './catalogue';
 import { idSchema, localDateSchema, timestampSchema } from './fields';
 import { goalChangeSchema } from './learning';
+import { collectionSchema, saveSchema } from './library';
 
 export const followSchema = z.object({ rabbiId: idSchema, createdAt: timestampSchema });
 
@@ -23,6 +24,9 @@ export const snapshotSchema = z.object({
   ),
   recap: recapSchema.nullable(),
   follows: z.array(followSchema),
+  /** Newest first. */
+  saves: z.array(saveSchema),
+  collections: z.array(collectionSchema),
 });
 
 export const syncReplySchema = snapshotSchema.extend({

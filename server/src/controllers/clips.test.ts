@@ -44,3 +44,11 @@ it.each(['', '/media', '/transcript'])(
     expect((await phone.get(`/clips/${clipId}${part}`)).status).toBe(404);
   },
 );
+
+it('leaves a withdrawn clip out of a lookup', async () => {
+  const withdrawnId = await addClip(server, { status: 'withdrawn' });
+
+  const { body } = await phone.post('/clips/lookup', { clipIds: [withdrawnId, clipId] });
+
+  expect(body.clips).toMatchObject([{ id: clipId }]);
+});

@@ -3,10 +3,12 @@ import type { RequestHandler } from 'express';
 import type { Parts } from '../config/parts';
 import { calendarOf } from '../lib/learnerCalendar';
 import { linksFor } from '../lib/links';
+import { listCollections } from '../models/collections';
 import { listFollows } from '../models/follows';
 import { setTimezone, withLearnerLocked } from '../models/learners';
 import { refreshProgress } from '../models/progress';
 import { describeRecap } from '../models/recaps';
+import { listSaves } from '../models/saves';
 
 export function getSync(parts: Parts): RequestHandler {
   return async (request, response) => {
@@ -27,6 +29,8 @@ export function getSync(parts: Parts): RequestHandler {
         streak,
         recap: recap && { ...recap, topRabbis: recap.topRabbis.map(links.rabbi) },
         follows: await listFollows(tx, learner.id),
+        saves: await listSaves(tx, learner.id),
+        collections: await listCollections(tx, learner.id),
       };
     });
     response.json(reply);

@@ -1,7 +1,6 @@
-import type { Clip, ClipMedia } from '@keva/core';
+import type { Clip, ClipFacts, ClipMedia } from '@keva/core';
 import type { Request } from 'express';
 import type { Parts } from '../config/parts';
-import type { ClipRow } from '../models/clips';
 import { keyedHash } from './secrets';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -13,7 +12,7 @@ export const THUMBNAIL_FILE = 'thumbnail';
 /** Gives catalogue rows their URLs, on the host that the request was sent to. */
 export interface Links {
   media(clipId: string): ClipMedia;
-  clip(row: ClipRow): Clip;
+  clip(row: ClipFacts): Clip;
   rabbi<Row extends { id: string; photoUrl: string }>(row: Row): Row;
 }
 

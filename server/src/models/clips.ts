@@ -1,12 +1,9 @@
-import type { Clip, ClipMedia, Cue } from '@keva/core';
+import type { ClipFacts, Cue } from '@keva/core';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { LIST_PAGE_SIZE } from '../lib/paging';
 import { Refusal } from '../lib/refusal';
 import { transcriptCues, visibleClips } from './tables';
-
-/** A clip before it is given its URLs. */
-export type ClipRow = Omit<Clip, keyof ClipMedia>;
 
 const CLIP_FIELDS = {
   id: visibleClips.id,
@@ -24,12 +21,13 @@ const CLIP_FIELDS = {
 const GONE = 'This clip is no longer available.';
 
 /** The visible clips among `ids`, in the order of `ids`. */
-export async function findClips(db: Sql, ids: string[]): Promise<ClipRow[]> {
+export async function findClips(db: Sql, ids: string[]): Promise<ClipFacts[]> {
   const rows = await db.select(CLIP_FIELDS).from(visibleClips).where(inArray(visibleClips.id, ids));
-  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const clipsById = new Map(rows.map((clip) => [clip.id, clip]));
+  return ids.flatMap((id) => clipsById.get(id) ?? []);
 }
 
-export async function requireClip(db: Sql, id: string): Promise<ClipRow> {
+export async function requireClip(db: Sql, id: string): Promise<ClipFacts> {
   const [clip] = await findClips(db, [id]);
   if (!clip) throw new Refusal('not_found', GONE);
   return clip;
@@ -40,7 +38,7 @@ export function listClipsOfRabbi(
   db: Sql,
   rabbiId: string,
   cursor: string | undefined,
-): Promise<ClipRow[]> {
+): Promise<ClipFacts[]> {
   const afterCursor = sql`
     (published_at, id) < (SELECT published_at, id FROM clips WHERE id = ${cursor})`;
   return db

@@ -1,8 +1,14 @@
-import { SEARCH_RESULT_LIMIT, type Rabbi, type Topic, type TranscriptHit } from '@keva/core';
+import {
+  SEARCH_RESULT_LIMIT,
+  type ClipFacts,
+  type Rabbi,
+  type Topic,
+  type TranscriptHit,
+} from '@keva/core';
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { snippetOf, wordsOf } from '../lib/snippets';
-import { findClips, type ClipRow } from './clips';
+import { findClips } from './clips';
 import { gavePermission, RABBI_FIELDS } from './rabbis';
 import { rabbis } from './tables';
 
@@ -12,7 +18,7 @@ const CUE_MATCH_LIMIT = 10 * SEARCH_RESULT_LIMIT;
 const CUES_READ_BEFORE_INDEX = 5000;
 
 type MatchedCue = { clipId: string; startMs: number; text: string };
-type HitRow = Omit<TranscriptHit, 'clip'> & { clip: ClipRow };
+type HitRow = Omit<TranscriptHit, 'clip'> & { clip: ClipFacts };
 
 // As subqueries, so that each is worked out once and not for every row.
 const asPhrase = (typed: string): SQL => sql`(SELECT search_query(${typed}, '<->'))`;

@@ -97,6 +97,28 @@ export const follows = pgTable('follows', {
   createdAt: timestamp().notNull(),
 });
 
+export const saves = pgTable('saves', {
+  userId: uuid().notNull(),
+  clipId: uuid().notNull(),
+  savedAt: timestamp().notNull(),
+  offlineRequested: boolean().notNull().default(false),
+});
+
+export const collections = pgTable('collections', {
+  id: uuid().primaryKey(),
+  userId: uuid().notNull(),
+  name: text().notNull(),
+  createdAt: timestamp().notNull(),
+  updatedAt: timestamp().notNull(),
+  reorderedAt: timestamp().notNull(),
+});
+
+export const collectionItems = pgTable('collection_items', {
+  collectionId: uuid().notNull(),
+  clipId: uuid().notNull(),
+  position: integer().notNull(),
+});
+
 export const goalChanges = pgTable('goal_changes', {
   id: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
   userId: uuid().notNull(),

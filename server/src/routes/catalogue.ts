@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import type { Parts } from '../config/parts';
-import { getClip, getClipMedia, getTranscript } from '../controllers/clips';
+import { getClip, getClipMedia, getTranscript, lookUpClips } from '../controllers/clips';
 import { getFeed } from '../controllers/feed';
 import { getClipsOfRabbi, getRabbi, getRabbis } from '../controllers/rabbis';
 import { getSearch } from '../controllers/search';
@@ -14,6 +14,7 @@ export function catalogueRoutes(parts: Parts): Router {
     .get('/rabbis', signedIn, getRabbis(parts))
     .get('/rabbis/:rabbiId', signedIn, getRabbi(parts))
     .get('/rabbis/:rabbiId/clips', signedIn, getClipsOfRabbi(parts))
+    .post('/clips/lookup', signedIn, lookUpClips(parts))
     .get('/clips/:clipId', signedIn, getClip(parts))
     .get('/clips/:clipId/transcript', signedIn, getTranscript(parts))
     .get('/clips/:clipId/media', signedIn, getClipMedia(parts));

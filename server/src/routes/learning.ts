@@ -1,10 +1,12 @@
+import { followSchema } from '@keva/core';
 import { Router } from 'express';
 import type { Parts } from '../config/parts';
-import { deleteFollow, putFollow } from '../controllers/follows';
+import { makeChange } from '../controllers/change';
 import { putGoal } from '../controllers/goal';
 import { getSync } from '../controllers/sync';
 import { postWatchEvents } from '../controllers/watchEvents';
 import { requireLearner } from '../middleware/requireLearner';
+import { addFollow, removeFollow } from '../models/follows';
 
 export function learningRoutes(parts: Parts): Router {
   const signedIn = requireLearner(parts);
@@ -12,6 +14,6 @@ export function learningRoutes(parts: Parts): Router {
     .get('/sync', signedIn, getSync(parts))
     .put('/goal', signedIn, putGoal(parts))
     .post('/watch-events', signedIn, postWatchEvents(parts))
-    .put('/follows/:rabbiId', signedIn, putFollow(parts))
-    .delete('/follows/:rabbiId', signedIn, deleteFollow(parts));
+    .put('/follows/:rabbiId', signedIn, makeChange(parts, followSchema, addFollow))
+    .delete('/follows/:rabbiId', signedIn, makeChange(parts, followSchema, removeFollow));
 }

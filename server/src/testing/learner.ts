@@ -28,6 +28,8 @@ export function phoneOf(server, { token, learnerId }) {
 
     sync: async (query = {}) => (await phone.get('/sync').query(query).expect(200)).body,
     follow: (rabbiId, createdAt = timestamp()) => phone.put(`/follows/${rabbiId}`, { createdAt }),
+    save: (clipId, savedAt = timestamp()) => phone.put(`/saves/${clipId}`, { savedAt }),
+    unsave: (clipId, savedAt) => phone.delete(`/saves/${clipId}`).query({ savedAt }).expect(204),
     setGoal: (dailyGoalMinutes, localDate = serverDate(), changedAt = timestamp()) =>
       phone.put('/goal', { dailyGoalMinutes, localDate, changedAt }),
 
