@@ -1,5 +1,7 @@
 import { registerApp } from '@/App';
 import type { ScreenReader, TokenStore } from '@/lib/services/services';
+import { browserClipFiles } from './browserClipFiles';
+import { browserShareSheet } from './browserShareSheet';
 import { mendBrowser } from './mendBrowser';
 
 const TOKEN_KEY = 'keva.preview.token';
@@ -21,4 +23,10 @@ const screenReader: ScreenReader = {
 };
 
 mendBrowser();
-registerApp({ apiUrl, tokenStore, screenReader });
+registerApp({
+  apiUrl,
+  tokenStore,
+  screenReader,
+  clipFiles: browserClipFiles,
+  shareSheet: browserShareSheet,
+});

@@ -15,6 +15,11 @@ export function mendBrowser(): void {
   // A text field in a sheet asks for the focused input by a name that only phones have.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+  // A browser would scroll the page to reach a field that is still sliding in with its sheet.
+  HTMLInputElement.prototype.focus = function () {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
+
   loadVideoAsPhonesDo();
   playWithoutFirstTap();
 }

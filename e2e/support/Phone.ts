@@ -70,12 +70,18 @@ export class Phone {
     });
   }
 
-  async drag(from, distance) {
+  async drag(from, distance, holdMs = 0) {
     await this.touch('touchStart', from);
+    await this.page.waitForTimeout(holdMs);
     for (let step = 1; step <= 10; step += 1) {
       await this.touch('touchMove', { x: from.x, y: from.y + (distance * step) / 10 });
     }
     await this.touch('touchEnd');
+  }
+
+  async dragRow(title, distance) {
+    const { x, y, width, height } = await this.button(`Reorder ${title}`).boundingBox();
+    await this.drag({ x: x + width / 2, y: y + height / 2 }, distance, 400);
   }
 
   /** Swipes up, and waits for the next page to settle. */
@@ -93,6 +99,22 @@ export class Phone {
       this.touch('touchEnd'),
     ]);
     await Promise.all(touches.flat());
+  }
+
+  async hold(name) {
+    await this.button(name).click({ delay: 700 });
+    await this.page.getByRole('dialog').waitFor();
+  }
+
+  /** The clips in the list on screen. */
+  clipRows() {
+    return this.button(/ · \d:\d\d/);
+  }
+
+  async openCollection(name) {
+    await this.openTab('My Torah');
+    await this.openTab('Collections');
+    await this.tap(new RegExp(`^${name}`));
   }
 
   /** Every video that is playing. */

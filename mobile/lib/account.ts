@@ -3,6 +3,9 @@ import { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { Api } from './api';
+import type { ClipCache } from './downloads/ClipCache';
+import type { Downloader } from './downloads/Downloader';
+import { openDownloads } from './downloads/openDownloads';
 import { useRequiredContext } from './hooks/useRequiredContext';
 import type { Services } from './services/services';
 import { watchDeviceDate } from './store/deviceDate';
@@ -21,6 +24,8 @@ export interface Account {
   queryClient: QueryClient;
   store: LearnerStore;
   sync: SyncLoop;
+  cache: ClipCache;
+  downloader: Downloader;
   close(): void;
 }
 
@@ -31,16 +36,23 @@ export async function openAccount(
 ): Promise<Account> {
   const api = new Api(services.apiUrl, { token, onTokenRefused });
   const store = await openLearnerStore(learnerId);
-  const sync = new SyncLoop(() => syncOnce(api, store));
+  const downloads = await openDownloads(learnerId, api, services.clipFiles, store);
+  const sync = new SyncLoop(async () => {
+    await syncOnce(api, store);
+    await downloads.catchUp();
+  });
 
   const stops = [
     keepStored(learnerId, store, ['synced', 'outbox', 'draft', 'preferences']),
     watchDeviceDate((deviceDate) => store.setState({ deviceDate })),
     startSyncTriggers(sync, store),
+    downloads.close,
   ];
   const close = (): void => stops.forEach((stop) => stop());
 
-  return { learnerId, api, queryClient: createQueryClient(), store, sync, close };
+  const { cache, downloader } = downloads;
+  const queryClient = createQueryClient();
+  return { learnerId, api, queryClient, store, sync, cache, downloader, close };
 }
 
 function createQueryClient(): QueryClient {

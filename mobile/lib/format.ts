@@ -1,8 +1,12 @@
 import { SECONDS_PER_MINUTE, wholeMinutes } from '@keva/core';
 
+export function nounFor(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
 /** "1 clip", "3 clips". */
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString('en-US')} ${nounFor(count, noun)}`;
 }
 
 /** "0:42". */

@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 import { useLearner } from '@/lib/account';
+import { ChooseClipsScreen } from '@/screens/ChooseClipsScreen';
 import { ChooseGoalScreen } from '@/screens/ChooseGoalScreen';
 import { ChooseRabbisScreen } from '@/screens/ChooseRabbisScreen';
+import { CollectionScreen } from '@/screens/CollectionScreen';
 import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
 import { RabbiClipsScreen } from '@/screens/RabbiClipsScreen';
 import { RabbiScreen } from '@/screens/RabbiScreen';
 import { RabbisScreen } from '@/screens/RabbisScreen';
 import { RecapScreen } from '@/screens/RecapScreen';
+import { SavedClipsScreen } from '@/screens/SavedClipsScreen';
 import { SearchHitsScreen } from '@/screens/SearchHitsScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
+import { ShareMomentScreen } from '@/screens/ShareMomentScreen';
+import { ShareRecapScreen } from '@/screens/ShareRecapScreen';
 import { TopicScreen } from '@/screens/TopicScreen';
 import { TranscriptScreen } from '@/screens/TranscriptScreen';
 import { Stack } from './routes';
@@ -31,6 +36,11 @@ export function LearnerStack(): ReactNode {
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SearchHits" component={SearchHitsScreen} />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="SavedClips" component={SavedClipsScreen} />
+      <Stack.Screen name="Collection" component={CollectionScreen} />
+      <Stack.Screen name="ChooseClips" component={ChooseClipsScreen} />
+      <Stack.Screen name="ShareMoment" component={ShareMomentScreen} />
+      <Stack.Screen name="ShareRecap" component={ShareRecapScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,8 @@ import {
 import type { Icon } from '@tabler/icons-react-native';
 import IconFlame from '@tabler/icons-react-native/IconFlame';
 import IconFlameFilled from '@tabler/icons-react-native/IconFlameFilled';
+import IconHeart from '@tabler/icons-react-native/IconHeart';
+import IconHeartFilled from '@tabler/icons-react-native/IconHeartFilled';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import type { ReactNode } from 'react';
@@ -12,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts } from '@/lib/fonts';
 import { palettes, space, useColors, type Colors } from '@/lib/theme';
 import { FeedScreen } from '@/screens/FeedScreen';
+import { MyTorahScreen } from '@/screens/MyTorahScreen';
 import { SederScreen } from '@/screens/SederScreen';
 import type { TabRoutes } from './routes';
 
@@ -38,6 +41,11 @@ export function Tabs(): ReactNode {
         name="Seder"
         component={SederScreen}
         options={tabOptions('Seder', IconFlame, IconFlameFilled)}
+      />
+      <Tab.Screen
+        name="MyTorah"
+        component={MyTorahScreen}
+        options={tabOptions('My Torah', IconHeart, IconHeartFilled)}
       />
     </Tab.Navigator>
   );

@@ -11,6 +11,7 @@ export type Moment = { clip: Clip; positionMs: number };
 export type TabRoutes = {
   Feed: undefined;
   Seder: undefined;
+  MyTorah: undefined;
 };
 
 export type Routes = {
@@ -27,7 +28,12 @@ export type Routes = {
   Transcript: Moment;
   Search: undefined;
   SearchHits: { text: string; hits: TranscriptHit[]; index: number };
+  SavedClips: { title: string; clipIds: string[] };
+  Collection: { collectionId: string };
+  ChooseClips: { collectionId: string };
   Recap: { recap: Recap };
+  ShareMoment: Moment;
+  ShareRecap: { recap: Recap };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

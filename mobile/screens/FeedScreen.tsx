@@ -17,24 +17,25 @@ export function FeedScreen(): ReactNode {
   const [tab, setTab] = useState<FeedTab>('foryou');
 
   const header = (
-    <>
-      <View style={styles.bar}>
-        <GoalPill />
-        <FeedTabs chosen={tab} onChoose={setTab} />
-        <RoundButton
-          bare
-          label="Search"
-          icon={IconSearch}
-          onPress={() => navigation.navigate('Search')}
-        />
-      </View>
-      <RecapOffer />
-    </>
+    <View style={styles.bar}>
+      <GoalPill />
+      <FeedTabs chosen={tab} onChoose={setTab} />
+      <RoundButton
+        bare
+        label="Search"
+        icon={IconSearch}
+        onPress={() => navigation.navigate('Search')}
+      />
+    </View>
   );
 
   return (
     <Stage inTabs header={header}>
-      {tab === 'foryou' ? <Feed scope={{ mode: 'foryou' }} /> : <FollowingFeed />}
+      {tab === 'foryou' ? (
+        <Feed scope={{ mode: 'foryou' }} offer={<RecapOffer />} />
+      ) : (
+        <FollowingFeed />
+      )}
     </Stage>
   );
 }

@@ -3,12 +3,12 @@ import IconBadgeCc from '@tabler/icons-react-native/IconBadgeCc';
 import IconBook2 from '@tabler/icons-react-native/IconBook2';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ClipSummary } from '@/components/domain/clips/ClipSummary';
 import { RabbiIntro } from '@/components/domain/rabbis/RabbiIntro';
-import { LIST_PADDING, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { CardRow } from '@/components/ui/CardRow';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListStatus } from '@/components/ui/ListStatus';
 import { Text } from '@/components/ui/Text';
@@ -35,18 +35,15 @@ export function RabbiScreen({ route, navigation }: ScreenProps<'Rabbi'>): ReactN
   }
   return (
     <Screen holdsList header={<TopBar />}>
-      <FlatList
+      <CardList
         data={clips.data}
-        renderItem={({ item, index }) => (
-          <CardRow index={index} count={clips.data?.length ?? 0}>
-            <ClipRow
-              clip={item}
-              onPress={() => navigation.navigate('RabbiClips', { rabbi, index })}
-            />
-          </CardRow>
+        renderRow={(clip, index) => (
+          <ClipRow
+            clip={clip}
+            onPress={() => navigation.navigate('RabbiClips', { rabbi, index })}
+          />
         )}
         onEndReached={() => loadMore(clips)}
-        contentContainerStyle={LIST_PADDING}
         ListHeaderComponent={
           <View style={styles.header}>
             <RabbiIntro rabbi={rabbi} bio={profile.data?.bio} />

@@ -1,4 +1,5 @@
 import { wholeMinutes } from '@keva/core';
+import IconShare3 from '@tabler/icons-react-native/IconShare3';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WeekMarks } from '@/components/domain/seder/WeekMarks';
@@ -6,18 +7,24 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
-import { CardRow } from '@/components/ui/CardRow';
+import { Button } from '@/components/ui/Button';
+import { CardRows } from '@/components/ui/CardRow';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { nounFor } from '@/lib/format';
 import { nameWeek } from '@/lib/seder/calendar';
 import { space } from '@/lib/theme';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function RecapScreen({ route }: ScreenProps<'Recap'>): ReactNode {
+export function RecapScreen({ route, navigation }: ScreenProps<'Recap'>): ReactNode {
   const { recap } = route.params;
+  const share = (): void => navigation.navigate('ShareRecap', { recap });
 
   return (
-    <Screen header={<TopBar title="Weekly recap" />}>
+    <Screen
+      header={<TopBar title="Weekly recap" />}
+      footer={<Button icon={IconShare3} label="Share my week" onPress={share} />}
+    >
       <Banner style={styles.banner}>
         <Text variant="small" color="softWhite">
           {nameWeek(recap.weekStart)}
@@ -26,7 +33,7 @@ export function RecapScreen({ route }: ScreenProps<'Recap'>): ReactNode {
           {recap.minutes}
         </Text>
         <Text variant="strong" color="white" style={styles.unit}>
-          {recap.minutes === 1 ? 'minute of Torah' : 'minutes of Torah'}
+          {`${nounFor(recap.minutes, 'minute')} of Torah`}
         </Text>
         <WeekMarks date={recap.weekStart} />
       </Banner>
@@ -41,19 +48,17 @@ export function RecapScreen({ route }: ScreenProps<'Recap'>): ReactNode {
           Top rabbis
         </Text>
       )}
-      <View>
-        {recap.topRabbis.map((rabbi, index) => (
-          <CardRow key={rabbi.id} index={index} count={recap.topRabbis.length}>
-            <View accessible style={styles.rabbi}>
-              <Avatar uri={rabbi.photoUrl} size={40} />
-              <Text variant="strong" style={styles.name}>
-                {rabbi.name}
-              </Text>
-              <Text variant="note" color="muted">{`${wholeMinutes(rabbi.watchedSec)} min`}</Text>
-            </View>
-          </CardRow>
+      <CardRows>
+        {recap.topRabbis.map((rabbi) => (
+          <View key={rabbi.id} accessible style={styles.rabbi}>
+            <Avatar uri={rabbi.photoUrl} size={40} />
+            <Text variant="strong" style={styles.name}>
+              {rabbi.name}
+            </Text>
+            <Text variant="note" color="muted">{`${wholeMinutes(rabbi.watchedSec)} min`}</Text>
+          </View>
         ))}
-      </View>
+      </CardRows>
     </Screen>
   );
 }

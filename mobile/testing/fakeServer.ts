@@ -19,6 +19,7 @@ export const hang = ({ signal }) =>
  */
 export function startFakeServer(snapshot) {
   const events = new Map();
+  const published = new Map();
   const server = {
     requests: [],
     fault: null,
@@ -29,9 +30,24 @@ export function startFakeServer(snapshot) {
       dayTotals: [],
       recap: null,
       follows: [],
+      saves: [],
+      collections: [],
       ...snapshot,
     },
+    publish(clip, cues = []) {
+      published.set(clip.id, clip);
+      server.routes[`GET /clips/${clip.id}`] = () => json(clip);
+      server.routes[`GET /clips/${clip.id}/media`] = () => json(clip);
+      server.routes[`GET /clips/${clip.id}/transcript`] = () => json({ cues });
+      return clip;
+    },
+    withdraw(clip) {
+      published.delete(clip.id);
+      server.routes[`GET /clips/${clip.id}`] = () => refusal('not_found');
+    },
     routes: {
+      'POST /clips/lookup': ({ body }) =>
+        json({ clips: body.clipIds.flatMap((id) => published.get(id) ?? []) }),
       'POST /watch-events': ({ body }) => {
         for (const event of body.events) events.set(event.id, event);
         return json({ passedOver: [] });

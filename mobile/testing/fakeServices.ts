@@ -1,3 +1,5 @@
+import { fakeClipFiles } from './fakeClipFiles';
+
 export function fakeServices(overrides) {
   let token = null;
   return {
@@ -8,6 +10,8 @@ export function fakeServices(overrides) {
       clear: async () => void (token = null),
     },
     screenReader: { isOn: () => false, subscribe: () => () => {} },
+    clipFiles: fakeClipFiles(),
+    shareSheet: { shareImageOf: jest.fn(async () => {}) },
     ...overrides,
   };
 }

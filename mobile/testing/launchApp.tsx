@@ -4,7 +4,7 @@ import { signedInLearner } from '@/lib/store/storage';
 import { json, startFakeServer } from './fakeServer';
 import { fakeServices } from './fakeServices';
 import { wait } from './phone';
-import { clipNamed } from './samples';
+import { numberedClips } from './samples';
 import { LEARNER } from './signedIn';
 
 const PAGE = { width: 390, height: 750 };
@@ -22,24 +22,29 @@ export async function launchApp(services = fakeServices()) {
   await pass();
 }
 
-/** A returning learner's launch, as far as the first clip playing. */
-export async function launchIntoFeed({
+/** A returning learner's launch. Returns the server, which `fault` answers in place of. */
+export async function launchSignedIn({
   clips = numberedClips(10),
   snapshot,
   services = fakeServices(),
+  fault = null,
 } = {}) {
   const server = startFakeServer(snapshot);
+  server.fault = fault;
   server.routes['GET /feed'] = () => json({ clips, nextCursor: 'more' });
+  for (const clip of clips) server.publish(clip);
   await services.tokenStore.write(LEARNER.token);
   await signedInLearner.write(LEARNER.learnerId);
 
   await launchApp(services);
-  await layOutPager();
   return server;
 }
 
-export function numberedClips(count) {
-  return Array.from({ length: count }, (_, place) => clipNamed(`clip${place}`));
+/** The same, as far as the first clip playing. */
+export async function launchIntoFeed(options) {
+  const server = await launchSignedIn(options);
+  await layOutPager();
+  return server;
 }
 
 export async function layOutPager() {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CLIP_SEC } from './expoVideo';
 
 export const MONDAY = '2027-01-11';
+const LONG_AGO = '2027-01-01T12:00:00.000Z';
 export const RABBI = { id: randomUUID(), name: 'Rabbi A. Lev', photoUrl: 'https://keva.test/lev' };
 
 export function clipNamed(title, fields) {
@@ -18,6 +19,10 @@ export function clipNamed(title, fields) {
   };
 }
 
+export function numberedClips(count) {
+  return Array.from({ length: count }, (_, place) => clipNamed(`clip${place}`));
+}
+
 export function watchEvent(watchedSec, fields) {
   return {
     id: randomUUID(),
@@ -32,7 +37,7 @@ export function watchEvent(watchedSec, fields) {
 }
 
 export function goalOf(dailyGoalMinutes) {
-  return { dailyGoalMinutes, localDate: '2027-01-01', changedAt: '2027-01-01T12:00:00.000Z' };
+  return { dailyGoalMinutes, localDate: '2027-01-01', changedAt: LONG_AGO };
 }
 
 export function dayOf(localDate, watchedSec, clipsCompleted = 0) {
@@ -47,4 +52,14 @@ export function cueSaying(text, startMs, wordMs = 300) {
     endMs: startMs + (place + 1) * wordMs,
   }));
   return { index: startMs, startMs, endMs: words.at(-1).endMs, text, words };
+}
+
+export function saveOf({ id, title, rabbi, durationSec }, fields) {
+  const clip = { title, rabbiName: rabbi.name, durationSec };
+  return { clipId: id, savedAt: LONG_AGO, offlineRequested: false, clip, ...fields };
+}
+
+export function collectionOf(name, clips = []) {
+  const times = { createdAt: LONG_AGO, updatedAt: LONG_AGO, reorderedAt: LONG_AGO };
+  return { id: randomUUID(), name, clipIds: clips.map(({ id }) => id), ...times };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '@/lib/theme';
 
@@ -16,6 +16,20 @@ export function CardRow({ index, count, children }: Props): ReactNode {
     <View style={[styles.slice, index === 0 && styles.first, isLast && styles.last]}>
       {children}
       {!isLast && <View style={styles.divider} />}
+    </View>
+  );
+}
+
+/** A card of a few rows, with a line between each. */
+export function CardRows({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <CardRow key={index} index={index} count={rows.length}>
+          {row}
+        </CardRow>
+      ))}
     </View>
   );
 }

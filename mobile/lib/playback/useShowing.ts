@@ -46,7 +46,14 @@ export function useShowing(
   return { showing, isPaused };
 }
 
-function startViewing({ store }: Account, clip: Clip): Viewing {
+function startViewing({ store, downloader }: Account, clip: Clip): Viewing {
   const { saveDraft, finishDraft } = store.getState();
-  return new Viewing(clip, PHONE_CLOCK, { newId: randomUUID, saveDraft, finish: finishDraft });
+  return new Viewing(clip, PHONE_CLOCK, {
+    newId: randomUUID,
+    saveDraft,
+    finish(event) {
+      finishDraft(event);
+      downloader.noteViewing(event);
+    },
+  });
 }

@@ -11,10 +11,14 @@ export interface PageShape<Page, Item> {
   itemsOf(page: Page): Item[];
 }
 
-/**
- * Reads a list page by page, as one array. It is never refetched while it is on screen, so that
- * nothing moves under the learner's thumb, and it is read afresh the next time it is opened.
- */
+/** Nothing moves under the learner's thumb, and a list is read afresh the next time it is opened. */
+export const NEVER_REFETCHED = {
+  refetchOnMount: false,
+  refetchOnReconnect: (query: { state: { data: unknown } }) => !query.state.data,
+  gcTime: 0,
+};
+
+/** Reads a list page by page, as one array. */
 export function usePaged<Page extends { nextCursor: string | null }, Item>(
   queryKey: unknown[],
   call: Call,
@@ -22,15 +26,13 @@ export function usePaged<Page extends { nextCursor: string | null }, Item>(
 ): Paged<Item> {
   const { api } = useAccount();
   return useInfiniteQuery({
+    ...NEVER_REFETCHED,
     queryKey,
     queryFn: ({ pageParam: cursor }) =>
       api.request({ ...call, query: { ...call.query, cursor } }, shape.schema),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: useCallback(({ pages }: { pages: Page[] }) => pages.flatMap(shape.itemsOf), [shape]),
-    refetchOnMount: false,
-    refetchOnReconnect: (query) => !query.state.data,
-    gcTime: 0,
   });
 }
 

@@ -1,5 +1,7 @@
+import { documentClipFiles } from './clipFiles';
 import { watchScreenReader } from './screenReader';
 import type { Services } from './services';
+import { systemShareSheet } from './shareSheet';
 import { secureTokenStore } from './tokenStore';
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -7,5 +9,7 @@ export function createPhoneServices(apiUrl: string): Services {
     apiUrl,
     tokenStore: secureTokenStore,
     screenReader: watchScreenReader(),
+    clipFiles: documentClipFiles,
+    shareSheet: systemShareSheet,
   };
 }

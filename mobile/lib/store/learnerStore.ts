@@ -1,4 +1,5 @@
 import type { LocalDate, Snapshot, WatchEvent } from '@keva/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { applyChange } from '@/lib/sync/applyChange';
@@ -12,6 +13,8 @@ const BEFORE_FIRST_SYNC: Snapshot = {
   dayTotals: [],
   recap: null,
   follows: [],
+  saves: [],
+  collections: [],
 };
 
 type StoredState = Pick<Stored, 'synced' | 'outbox' | 'draft' | 'preferences'>;
@@ -64,7 +67,12 @@ function createLearnerStore(stored: StoredState): LearnerStore {
     saveDraft: (draft) => set({ draft }),
     finishDraft: (event) =>
       set((state) => ({ ...withChange(state, { type: 'watch', event }), draft: null })),
-    acceptSnapshot: (synced) => set((state) => ({ synced, ...pendingAfter(synced, state.outbox) })),
+    acceptSnapshot: (fresh) =>
+      set((state) => {
+        // What has not changed keeps its identity, and so is neither drawn nor written again.
+        const synced = replaceEqualDeep(state.synced, fresh);
+        return { synced, ...pendingAfter(synced, state.outbox) };
+      }),
     setPreferences: (changed) =>
       set((state) => ({ preferences: { ...state.preferences, ...changed } })),
   }));

@@ -1,6 +1,7 @@
 import { idSchema, localDateSchema, snapshotSchema, watchEventSchema } from '@keva/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { cachedClipSchema, wantedClipSchema } from '@/lib/downloads/cacheRules';
 import { outboxEntrySchema } from '@/lib/sync/changes';
 
 /** Stamped on every stored value. To change a shape below, raise it and migrate in `read`. */
@@ -29,6 +30,8 @@ const SCHEMAS = {
       recapOfferedFor: localDateSchema,
     })
     .partial(),
+  cached: z.array(cachedClipSchema),
+  wanted: z.array(wantedClipSchema),
 };
 
 export type StoredName = keyof typeof SCHEMAS;

@@ -1,3 +1,4 @@
+import type { CollectionItem } from '@keva/core';
 import type { Call } from '@/lib/api';
 import type { Change } from './changes';
 
@@ -14,5 +15,39 @@ export function callFor(change: Exclude<Change, { type: 'watch' }>, device: Call
       const { rabbiId, createdAt } = change.follow;
       return { method: 'DELETE', path: `/follows/${rabbiId}`, query: { createdAt } };
     }
+    case 'save': {
+      const { clipId, savedAt } = change.save;
+      return { method: 'PUT', path: `/saves/${clipId}`, body: { savedAt } };
+    }
+    case 'unsave': {
+      const { clipId, savedAt } = change.save;
+      return { method: 'DELETE', path: `/saves/${clipId}`, query: { savedAt } };
+    }
+    case 'markOffline': {
+      const { clipId, ...body } = change.mark;
+      return { method: 'PUT', path: `/saves/${clipId}/offline`, body };
+    }
+    case 'createCollection': {
+      const { id, ...body } = change.collection;
+      return { method: 'PUT', path: `/collections/${id}`, body };
+    }
+    case 'renameCollection': {
+      const { id, ...body } = change.collection;
+      return { method: 'PATCH', path: `/collections/${id}`, body };
+    }
+    case 'reorderCollection': {
+      const { id, ...body } = change.collection;
+      return { method: 'PUT', path: `/collections/${id}/order`, body };
+    }
+    case 'deleteCollection':
+      return { method: 'DELETE', path: `/collections/${change.collectionId}` };
+    case 'addToCollection':
+      return { method: 'PUT', path: pathOf(change.item) };
+    case 'removeFromCollection':
+      return { method: 'DELETE', path: pathOf(change.item) };
   }
+}
+
+function pathOf({ collectionId, clipId }: CollectionItem): string {
+  return `/collections/${collectionId}/clips/${clipId}`;
 }

@@ -1,4 +1,16 @@
-import { followSchema, goalChangeSchema, idSchema, watchEventSchema } from '@keva/core';
+import {
+  collectionItemSchema,
+  followSchema,
+  goalChangeSchema,
+  idSchema,
+  newCollectionSchema,
+  offlineMarkSchema,
+  renamingSchema,
+  reorderingSchema,
+  saveSchema,
+  savingSchema,
+  watchEventSchema,
+} from '@keva/core';
 import { z } from 'zod';
 
 /** Everything that a learner can do to their own data. */
@@ -7,6 +19,15 @@ const changeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setGoal'), goalChange: goalChangeSchema }),
   z.object({ type: z.literal('follow'), follow: followSchema }),
   z.object({ type: z.literal('unfollow'), follow: followSchema }),
+  z.object({ type: z.literal('save'), save: saveSchema }),
+  z.object({ type: z.literal('unsave'), save: savingSchema }),
+  z.object({ type: z.literal('markOffline'), mark: offlineMarkSchema }),
+  z.object({ type: z.literal('createCollection'), collection: newCollectionSchema }),
+  z.object({ type: z.literal('renameCollection'), collection: renamingSchema }),
+  z.object({ type: z.literal('reorderCollection'), collection: reorderingSchema }),
+  z.object({ type: z.literal('deleteCollection'), collectionId: idSchema }),
+  z.object({ type: z.literal('addToCollection'), item: collectionItemSchema }),
+  z.object({ type: z.literal('removeFromCollection'), item: collectionItemSchema }),
 ]);
 
 /** An entry never changes, and its key makes it safe to send twice. */

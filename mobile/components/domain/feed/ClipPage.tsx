@@ -1,13 +1,17 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/lib/account';
+import { haptics } from '@/lib/haptics';
 import type { ClipPlayer } from '@/lib/playback/ClipPlayer';
 import { usePlayerState } from '@/lib/playback/usePlayerState';
 import { useShowing, type PagerClip } from '@/lib/playback/useShowing';
+import { saveClip } from '@/lib/store/saves';
 import { ClipOverlay } from './ClipOverlay';
 import { ClipPicture } from './ClipPicture';
+import { Heart } from './Heart';
 import { PlaybackNotice } from './PlaybackNotice';
 import { ReaderControls } from './ReaderControls';
-import { TapSurface } from './TapSurface';
+import { TapSurface, type Point } from './TapSurface';
 import { useFadingControls } from './useFadingControls';
 
 interface Props {
@@ -28,10 +32,19 @@ export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
   const phase = usePlayerState(player, (state) => state.phase);
   const isResting = phase === 'ended' || phase === 'failed';
   const controls = useFadingControls(isCurrent && canPlay && !isPaused && !isResting);
+  const { store } = useAccount();
+  const [heart, setHeart] = useState({ count: 0, x: 0, y: 0 });
 
   function tap(): void {
     if (!controls.areShown) controls.wake();
     else if (!isResting) showing.togglePause();
+  }
+
+  function doubleTap({ x, y }: Point): void {
+    if (!saveClip(store, clip)) return;
+    haptics.saved();
+    setHeart(({ count }) => ({ count: count + 1, x, y }));
+    controls.wake();
   }
 
   return (
@@ -41,7 +54,7 @@ export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
       style={[styles.page, { height }]}
     >
       <ClipPicture clip={clip} player={player} />
-      <TapSurface onTap={tap} />
+      <TapSurface onTap={tap} onDoubleTap={doubleTap} />
       <ClipOverlay
         clip={clip}
         player={isCurrent ? player : undefined}
@@ -58,6 +71,7 @@ export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
       {isCurrent && (
         <PlaybackNotice phase={phase} isPaused={isPaused} isLast={isLast} showing={showing} />
       )}
+      {heart.count > 0 && <Heart key={heart.count} x={heart.x} y={heart.y} />}
     </View>
   );
 });

@@ -1,30 +1,58 @@
 import IconBook2 from '@tabler/icons-react-native/IconBook2';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadFailure } from '@/components/ui/LoadFailure';
-import { useFeed, type FeedScope } from '@/lib/queries/feed';
+import { Refused } from '@/lib/api';
+import { useFeedClips } from '@/lib/feed/useFeedClips';
+import type { FeedScope } from '@/lib/queries/feed';
 import { loadMore } from '@/lib/queries/paged';
+import { OfflineBanner } from './OfflineBanner';
 import { Pager } from './Pager';
 import { PagerSkeleton } from './PagerSkeleton';
+import { UnderHeader } from './Stage';
+
+interface Props {
+  scope: FeedScope;
+  /** Goes under the header, when the offline banner is not there. */
+  offer?: ReactNode;
+}
 
 /** An endless feed. */
-export function Feed({ scope }: { scope: FeedScope }): ReactNode {
-  const feed = useFeed(scope);
-  const clips = feed.data;
+export function Feed({ scope, offer }: Props): ReactNode {
+  const { clips, isOffline, live, reportIndex } = useFeedClips(scope);
+  const refetch = (): unknown => live.refetch();
 
-  if (!clips && feed.failureReason) {
-    return <LoadFailure query={{ error: feed.failureReason, refetch: feed.refetch }} />;
+  if (clips.length > 0) {
+    return (
+      <>
+        <UnderHeader>{isOffline ? <OfflineBanner /> : offer}</UnderHeader>
+        <Pager
+          clips={clips}
+          onIndexChange={reportIndex}
+          onRunningLow={isOffline ? undefined : () => loadMore(live)}
+        />
+      </>
+    );
   }
-  if (!clips) return <PagerSkeleton />;
-  if (clips.length === 0) {
+  if (live.error instanceof Refused) return <LoadFailure query={live} />;
+  if (isOffline) {
     return (
       <EmptyState
-        icon={IconBook2}
-        title="No lessons here yet"
-        detail="New ones are on their way."
-        action={{ label: 'Check again', onPress: () => feed.refetch() }}
+        icon={IconWifiOff}
+        title="No clips on this phone yet"
+        detail="Keva keeps trying to connect. Clips that you watch or download will play offline."
+        action={{ label: 'Try again', onPress: refetch }}
       />
     );
   }
-  return <Pager clips={clips} onRunningLow={() => loadMore(feed)} />;
+  if (!live.data) return <PagerSkeleton />;
+  return (
+    <EmptyState
+      icon={IconBook2}
+      title="No lessons here yet"
+      detail="New ones are on their way."
+      action={{ label: 'Check again', onPress: refetch }}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlwaysDark } from '@/components/layout/AlwaysDark';
-import { palettes, space } from '@/lib/theme';
+import { palettes, space, TOUCH_TARGET } from '@/lib/theme';
 
 interface Props {
   /** Floats over the top of the video. */
@@ -18,21 +18,26 @@ export function Stage({ header, inTabs, children }: Props): ReactNode {
   return (
     <AlwaysDark>
       <View style={[styles.stage, !inTabs && { paddingBottom: insets.bottom }]}>
-        <View style={[styles.header, { top: insets.top + space.sm }]}>{header}</View>
+        <View style={[styles.floating, { top: insets.top + space.sm }]}>{header}</View>
         {children}
       </View>
     </AlwaysDark>
   );
 }
 
+/** Floats over the video, just below the header. */
+export function UnderHeader({ children }: { children: ReactNode }): ReactNode {
+  const top = useSafeAreaInsets().top + TOUCH_TARGET + 2 * space.sm;
+  return <View style={[styles.floating, { top }]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   stage: { flex: 1, backgroundColor: palettes.dark.page },
-  header: {
+  floating: {
     position: 'absolute',
     left: space.md,
     right: space.md,
     zIndex: 1,
-    gap: space.sm,
     pointerEvents: 'box-none',
   },
 });

@@ -1,0 +1,10 @@
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/lib/connection';
+
+export function OfflineBanner(): ReactNode {
+  // No call has failed yet while a slow one is still under way.
+  const lead = useIsOnline() ? 'Still connecting.' : 'You’re offline.';
+  return <Notice icon={IconWifiOff} lead={lead} text="Playing clips on this phone." />;
+}
