@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import { createApp } from './app';
 import { openDatabase } from './config/database';
 import { readEnvironment, serverEnvironment } from './config/environment';
+import { trustProviders } from './config/identityProviders';
 import { rootCause } from './lib/faults';
 import { listen } from './lib/listen';
 import { createSmtpMailer } from './lib/mailer';
@@ -16,6 +17,7 @@ async function serve(): Promise<void> {
     db,
     logger,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    trustedProviders: trustProviders(environment),
     clock: () => new Date(),
     mediaDir: resolve(environment.MEDIA_DIR),
     signingSecret: environment.SIGNING_SECRET,

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { idSchema, withoutInvisibleMarks } from './fields';
+import { idSchema, tidyName, withoutInvisibleMarks } from './fields';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const CODE_TRY_LIMIT = 3;
 const EMAIL_LENGTH_LIMIT = 254;
+const DISPLAY_NAME_LIMIT = 200;
 
 export const emailAddressSchema = z
   .string('Enter your email address.')
@@ -34,6 +35,19 @@ export const emailVerifySchema = z.object({
   timezone: z.string(),
 });
 
+export const PROVIDER_NAMES = ['apple', 'google'] as const;
+
+export const providerSignInSchema = z.object({
+  identityToken: z.string(),
+  // The learner did not type this name, so an odd one is tidied and never costs them their sign-in.
+  displayName: z
+    .string()
+    .overwrite((name) => tidyName(name).slice(0, DISPLAY_NAME_LIMIT))
+    .nullish(),
+  timezone: z.string(),
+});
+
 export const signInReplySchema = z.object({ token: z.string(), learnerId: idSchema });
 
+export type ProviderName = (typeof PROVIDER_NAMES)[number];
 export type SignInReply = z.infer<typeof signInReplySchema>;

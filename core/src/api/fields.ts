@@ -14,3 +14,9 @@ export const timestampSchema = z.iso
 export function withoutInvisibleMarks(text: string): string {
   return text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');
 }
+
+/** One space between words, none around them, and no NUL, which PostgreSQL cannot hold. */
+export function tidyName(name: string): string {
+  const spaced = name.replaceAll('\0', ' ');
+  return withoutInvisibleMarks(spaced).normalize().replace(/\s+/g, ' ').trim();
+}

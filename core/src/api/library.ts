@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { COLLECTION_NAME_LIMIT, SAVE_LIMIT } from '../rules/library';
-import { idSchema, timestampSchema, withoutInvisibleMarks } from './fields';
-
-function tidyName(name: string): string {
-  const spaced = name.replaceAll('\0', ' ');
-  return withoutInvisibleMarks(spaced).normalize().replace(/\s+/g, ' ').trim();
-}
+import { idSchema, tidyName, timestampSchema } from './fields';
 
 export const collectionNameSchema = z
   .string()

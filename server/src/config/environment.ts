@@ -12,7 +12,15 @@ export const migrationEnvironment = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
 });
 
+const clientIdsSchema = z.string().transform((list) => list.split(',').map((id) => id.trim()));
+
+export const providerEnvironment = z.object({
+  APPLE_CLIENT_IDS: clientIdsSchema.optional(),
+  GOOGLE_CLIENT_IDS: clientIdsSchema.optional(),
+});
+
 export const serverEnvironment = migrationEnvironment.extend({
+  ...providerEnvironment.shape,
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(DEFAULT_PORT),
   SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),

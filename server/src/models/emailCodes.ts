@@ -1,11 +1,12 @@
 import { CODE_LIFETIME_MINUTES, CODE_TRY_LIMIT } from '@keva/core';
-import { eq } from 'drizzle-orm';
+import { eq, lt } from 'drizzle-orm';
 import { inTransaction } from '../config/database';
 import type { Parts } from '../config/parts';
 import { keyedHash, secretsMatch } from '../lib/secrets';
 import { emailCodes } from './tables';
 
 const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60 * 1000;
+const UNUSED_CODE_KEPT_MS = 24 * 60 * 60 * 1000;
 
 export type Verdict =
   { outcome: 'right' | 'expired' | 'locked' } | { outcome: 'wrong'; triesLeft: number };
@@ -22,6 +23,13 @@ export async function storeCode(parts: Parts, address: string, code: string): Pr
     .insert(emailCodes)
     .values(row)
     .onConflictDoUpdate({ target: emailCodes.addressHash, set: row });
+
+  const longAgo = new Date(parts.clock().getTime() - UNUSED_CODE_KEPT_MS).toISOString();
+  await parts.db.delete(emailCodes).where(lt(emailCodes.expiresAt, longAgo));
+}
+
+export async function forgetCode({ db, signingSecret }: Parts, address: string): Promise<void> {
+  await db.delete(emailCodes).where(eq(emailCodes.addressHash, keyedHash(signingSecret, address)));
 }
 
 /** Spends the code if the guess is right, and one try if not. Parallel guesses take turns. */

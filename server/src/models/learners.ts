@@ -18,6 +18,11 @@ export async function findOrCreateLearner(db: Sql, learner: NewLearner): Promise
   return row.id;
 }
 
+/** Every record of theirs goes with them, by the tables' foreign keys. */
+export async function deleteLearner(db: Sql, learnerId: string): Promise<void> {
+  await db.delete(users).where(eq(users.id, learnerId));
+}
+
 export async function setTimezone(db: Sql, learnerId: string, timezone: string): Promise<void> {
   await db.update(users).set({ timezone }).where(eq(users.id, learnerId));
 }

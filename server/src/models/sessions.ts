@@ -11,6 +11,10 @@ export async function startSession(db: Sql, learnerId: string): Promise<string> 
   return token;
 }
 
+export async function endSession(db: Sql, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hash(token)));
+}
+
 export async function findLearnerByToken(db: Sql, token: string): Promise<Learner | undefined> {
   const [learner] = await db
     .select(getTableColumns(users))

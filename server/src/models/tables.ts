@@ -74,6 +74,12 @@ export const users = pgTable('users', {
   createdAt: timestamp().notNull(),
 });
 
+export const identities = pgTable('identities', {
+  provider: text().notNull(),
+  subject: text().notNull(),
+  userId: uuid().notNull(),
+});
+
 export const sessions = pgTable('sessions', {
   tokenHash: text().primaryKey(),
   userId: uuid().notNull(),

@@ -26,7 +26,8 @@ export function phoneOf(server, { token, learnerId }) {
     patch: call('patch'),
     delete: call('delete'),
 
-    sync: async (query = {}) => (await phone.get('/sync').query(query).expect(200)).body,
+    sync: async (query = {}) =>
+      (await phone.get('/sync').set('Host', 'keva.test').query(query).expect(200)).body,
     follow: (rabbiId, createdAt = timestamp()) => phone.put(`/follows/${rabbiId}`, { createdAt }),
     save: (clipId, savedAt = timestamp()) => phone.put(`/saves/${clipId}`, { savedAt }),
     unsave: (clipId, savedAt) => phone.delete(`/saves/${clipId}`).query({ savedAt }).expect(204),

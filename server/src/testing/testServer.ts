@@ -30,6 +30,7 @@ export function useTestServer() {
     server.parts = {
       db: server.database.db,
       mailer: { sendCode: async (address, code) => server.mailbox.set(address, code) },
+      trustedProviders: {},
       clock: () => server.now,
       logger: pino({}, { write: (line) => server.logLines.push(line) }),
       mediaDir: await createMediaDir(),
