@@ -3,6 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { migrateDatabase, openDatabase } from '@keva/server/config/database';
+import { providerEnvironment, readEnvironment } from '@keva/server/config/environment';
+import { trustProviders } from '@keva/server/config/identityProviders';
 import type { Mailer } from '@keva/server/lib/mailer';
 import { pino } from 'pino';
 import { createDatabaseIfMissing, devDatabaseUrl, exitWithDatabaseAdvice } from './server/database';
@@ -19,6 +21,8 @@ const clock = (): Date => new Date();
 const mailer: Mailer = {
   sendCode: async (address, code) => console.log(`\nSign-in code for ${address}: ${code}\n`),
 };
+// A provider whose client ids are set is the real one. Otherwise its stand-in is trusted.
+const trustedProviders = trustProviders(readEnvironment(providerEnvironment, process.env));
 
 await createDatabaseIfMissing(databaseUrl).catch(exitWithDatabaseAdvice);
 const db = openDatabase(databaseUrl, logger);
@@ -26,7 +30,8 @@ await migrateDatabase(db);
 await publishSampleCatalogue(db);
 await seedLoginWithHistory(db, clock());
 
-await startDevServer({ db, mailer, clock, logger }, Number(apiPort)).catch((error: Error) => {
+const parts = { db, mailer, clock, logger, trustedProviders };
+await startDevServer(parts, Number(apiPort)).catch((error: Error) => {
   console.error(`The API cannot start (${error.message}). Set PORT to a free port.`);
   process.exit(1);
 });
@@ -39,6 +44,7 @@ Keva is starting.
 Test logins. Continue with email, and the code is printed here.
   ${NEW_LOGIN}      starts at onboarding, as any other address does
   ${LOGIN_WITH_HISTORY}  has weeks of history, a streak and a recap
+Continue with Google opens ${LOGIN_WITH_HISTORY} too, and Apple a learner of its own.
 `);
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');

@@ -3,6 +3,7 @@ import type { ScreenReader, TokenStore } from '@/lib/services/services';
 import { browserClipFiles } from './browserClipFiles';
 import { browserShareSheet } from './browserShareSheet';
 import { mendBrowser } from './mendBrowser';
+import { standInProviders } from './standInProviders';
 
 const TOKEN_KEY = 'keva.preview.token';
 
@@ -29,4 +30,5 @@ registerApp({
   screenReader,
   clipFiles: browserClipFiles,
   shareSheet: browserShareSheet,
+  signInProviders: standInProviders(apiUrl),
 });

@@ -5,10 +5,11 @@ import cors from 'cors';
 import express, { type RequestHandler } from 'express';
 import onHeaders from 'on-headers';
 import { SAMPLE_MEDIA_DIR } from './sampleCatalogue';
+import { STAND_IN_TRUST, standInRoutes } from './standInProvider';
 
 const DEV_SIGNING_SECRET = 'this secret signs only the sample catalogue';
 
-type DevParts = Pick<Parts, 'db' | 'mailer' | 'clock' | 'logger'>;
+type DevParts = Pick<Parts, 'db' | 'mailer' | 'clock' | 'logger' | 'trustedProviders'>;
 
 /** The preview is on another port, from which helmet would let it load no video or picture. */
 const shareMediaWithPreview: RequestHandler = (_request, response, next) => {
@@ -20,9 +21,11 @@ const shareMediaWithPreview: RequestHandler = (_request, response, next) => {
 export function startDevServer(parts: DevParts, port: number): Promise<Listening> {
   const api = createApp({
     ...parts,
+    trustedProviders: { ...STAND_IN_TRUST, ...parts.trustedProviders },
     mediaDir: SAMPLE_MEDIA_DIR,
     signingSecret: DEV_SIGNING_SECRET,
     trustedProxies: 0,
   });
-  return listen(express().use(cors({ maxAge: 600 }), shareMediaWithPreview, api), port);
+  const app = express().use(cors({ maxAge: 600 }), shareMediaWithPreview);
+  return listen(app.use(standInRoutes(parts.clock), api), port);
 }

@@ -20,6 +20,7 @@ export async function startBackend() {
   const parts = {
     db,
     mailer: { sendCode: async (address, code) => mailbox.set(address, code) },
+    trustedProviders: {},
     clock: () => new Date(Date.now() + clockOffsetMs),
     logger: pino({ level: 'error' }),
   };
@@ -27,6 +28,7 @@ export async function startBackend() {
   const { port } = server;
 
   const backend = {
+    db,
     port,
     url: `http://localhost:${port}`,
     mailbox,

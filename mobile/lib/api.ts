@@ -26,6 +26,13 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refus
   return error instanceof Refused && codes.some((code) => code === error.code);
 }
 
+/** What to tell the learner. A library's own message is not written for them. */
+export function messageOf(error: Error | null): string | undefined {
+  if (!error) return undefined;
+  const isKevas = error instanceof Refused || error instanceof Unreachable;
+  return isKevas ? error.message : 'That didn’t work. Please try again.';
+}
+
 export interface Call {
   method?: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;

@@ -89,6 +89,14 @@ describe('a 401', () => {
     expect(server.events()).toMatchObject([{ watchedSec: 300 }]);
   });
 
+  it('leaves the learner’s address nowhere on the phone', async () => {
+    await expireWithUnsentMinutes();
+
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+    expect(stored.join()).not.toContain(server.snapshot.learner.email);
+  });
+
   it('never gives unsent minutes to another account', async () => {
     await expireWithUnsentMinutes();
 

@@ -1,10 +1,11 @@
 import type { SignInReply } from '@keva/core';
+import { Image } from 'expo-image';
 import { createContext } from 'react';
 import { createStore } from 'zustand';
 import { openAccount, type Account } from './account';
 import { useRequiredContext } from './hooks/useRequiredContext';
 import type { Services } from './services/services';
-import { signedInLearner } from './store/storage';
+import { eraseStored, signedInLearner, type StoredName } from './store/storage';
 import { showToast } from './store/toasts';
 
 interface SessionState {
@@ -38,6 +39,20 @@ export class Session {
     await this.open(reply);
   }
 
+  /** Does not wait for the server, so that a learner can always hand the phone over. */
+  async signOut(account: Account): Promise<void> {
+    await this.leave(account);
+    await account.api
+      .send({ method: 'DELETE', path: '/auth/token' })
+      .catch(() => showToast('You’re signed out on this phone, though Keva was out of reach.'));
+  }
+
+  async deleteAccount(account: Account): Promise<void> {
+    await account.api.send({ method: 'DELETE', path: '/account' });
+    showToast('Your account was deleted.');
+    await this.leave(account);
+  }
+
   /** Android can mount the app anew in the same process, and two accounts must never run at once. */
   close(): void {
     this.store.getState().account?.close();
@@ -52,13 +67,23 @@ export class Session {
   private async expire(account: Account): Promise<void> {
     if (this.store.getState().account !== account) return;
     showToast('Please sign in again.');
-    await this.leave(account);
+    await this.leave(account, ['outbox', 'draft']);
   }
 
-  private async leave(account: Account): Promise<void> {
+  private async leave(account: Account, kept: StoredName[] = []): Promise<void> {
     account.close();
     this.store.setState({ account: null });
-    await Promise.all([this.services.tokenStore.clear(), signedInLearner.clear()]);
+    const erasures = await Promise.allSettled([
+      this.services.tokenStore.clear(),
+      signedInLearner.clear(),
+      eraseStored(account.learnerId, kept),
+      account.cache.empty(),
+      // The cached posters would show what was watched.
+      Image.clearDiskCache(),
+    ]);
+    if (erasures.some(({ status }) => status === 'rejected')) {
+      showToast('Keva couldn’t clear everything from this phone.');
+    }
   }
 }
 

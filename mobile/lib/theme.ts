@@ -6,6 +6,7 @@ export type Mode = 'light' | 'dark';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { thumbnail: 10, control: 14, card: 16, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 44;
+export const BUTTON_HEIGHT = 52;
 export const BANNER_GRADIENT = ['#122752', '#27509F'] as const;
 
 /** The same in both modes: these sit on the banner, on video, or on a brand fill. */

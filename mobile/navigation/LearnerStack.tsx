@@ -12,6 +12,7 @@ import { RecapScreen } from '@/screens/RecapScreen';
 import { SavedClipsScreen } from '@/screens/SavedClipsScreen';
 import { SearchHitsScreen } from '@/screens/SearchHitsScreen';
 import { SearchScreen } from '@/screens/SearchScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShareMomentScreen } from '@/screens/ShareMomentScreen';
 import { ShareRecapScreen } from '@/screens/ShareRecapScreen';
 import { TopicScreen } from '@/screens/TopicScreen';
@@ -41,6 +42,7 @@ export function LearnerStack(): ReactNode {
       <Stack.Screen name="ChooseClips" component={ChooseClipsScreen} />
       <Stack.Screen name="ShareMoment" component={ShareMomentScreen} />
       <Stack.Screen name="ShareRecap" component={ShareRecapScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -34,6 +34,7 @@ export type Routes = {
   Recap: { recap: Recap };
   ShareMoment: Moment;
   ShareRecap: { recap: Recap };
+  Settings: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

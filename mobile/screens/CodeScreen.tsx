@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { isRefusal, Unreachable } from '@/lib/api';
+import { isRefusal, messageOf, Unreachable } from '@/lib/api';
 import { useTask } from '@/lib/hooks/useTask';
 import { useSignIn } from '@/lib/queries/signIn';
 import { showToast } from '@/lib/store/toasts';
@@ -48,7 +48,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
         {`. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
       </Intro>
       <CodeField code={code} isWrong={isWrong} onChange={type} />
-      <ErrorLine message={task.error?.message} />
+      <ErrorLine message={messageOf(task.error)} />
       <Button
         label={task.error instanceof Unreachable ? 'Try again' : 'Continue'}
         busy={task.isRunning}

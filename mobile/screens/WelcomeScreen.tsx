@@ -1,16 +1,14 @@
-import IconMail from '@tabler/icons-react-native/IconMail';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SignInChoices } from '@/components/domain/account/SignInChoices';
 import { AlwaysDark } from '@/components/layout/AlwaysDark';
-import { Button } from '@/components/ui/Button';
 import { KevaMark } from '@/components/ui/KevaMark';
 import { Text } from '@/components/ui/Text';
 import { BANNER_GRADIENT, space } from '@/lib/theme';
-import type { ScreenProps } from '@/navigation/routes';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+export function WelcomeScreen(): ReactNode {
   return (
     <AlwaysDark>
       <LinearGradient
@@ -22,17 +20,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <SafeAreaView style={styles.fill}>
           <ScrollView contentContainerStyle={styles.content}>
             <Greeting />
-            <View style={styles.ways}>
-              <Button
-                kind="glass"
-                icon={IconMail}
-                label="Continue with email"
-                onPress={() => navigation.navigate('Email')}
-              />
-              <Text variant="small" color="softWhite" centered>
-                No ads. No tracking.
-              </Text>
-            </View>
+            <SignInChoices />
           </ScrollView>
         </SafeAreaView>
       </LinearGradient>
@@ -65,5 +53,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.lg },
   greeting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   verse: { marginTop: space.xl, fontSize: 27, lineHeight: 44 },
-  ways: { gap: space.md },
 });

@@ -12,6 +12,7 @@ export function fakeServices(overrides) {
     screenReader: { isOn: () => false, subscribe: () => () => {} },
     clipFiles: fakeClipFiles(),
     shareSheet: { shareImageOf: jest.fn(async () => {}) },
+    signInProviders: [],
     ...overrides,
   };
 }

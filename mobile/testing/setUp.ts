@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useToast } from '@/lib/store/toasts';
 import { resetPhone } from './phone';
 import { videoPlayers } from './expoVideo';
@@ -17,6 +18,7 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheet'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-network', () => jest.requireActual('./phone').expoNetwork);
 jest.mock('expo-video', () => jest.requireActual('./expoVideo'));
+Image.clearDiskCache = async () => true;
 
 beforeEach(async () => {
   // Noon on a Monday, in whatever zone the tests run in.

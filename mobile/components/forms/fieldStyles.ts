@@ -1,6 +1,5 @@
-import { BUTTON_HEIGHT } from '@/components/ui/Button';
 import { fonts } from '@/lib/fonts';
-import { radius, space, themedStyles } from '@/lib/theme';
+import { BUTTON_HEIGHT, radius, space, themedStyles } from '@/lib/theme';
 
 export const useFieldStyles = themedStyles((colors) => ({
   box: {

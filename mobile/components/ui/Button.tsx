@@ -1,11 +1,9 @@
 import type { Icon } from '@tabler/icons-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { radius, space, themedStyles, useColors, type ColorName } from '@/lib/theme';
+import { BUTTON_HEIGHT, radius, space, themedStyles, useColors, type ColorName } from '@/lib/theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-
-export const BUTTON_HEIGHT = 52;
 
 const INKS = {
   primary: 'white',

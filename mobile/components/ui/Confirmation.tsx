@@ -20,19 +20,24 @@ interface Props {
 export function Confirmation(props: Props): ReactNode {
   const { title, message, confirmLabel, busy, onConfirm, onCancel, children } = props;
   const styles = useStyles();
+
+  function dismiss(): void {
+    if (!busy) onCancel();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={dismiss}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.middle}>
         <Card
           role="alertdialog"
           aria-label={title}
-          onAccessibilityEscape={onCancel}
+          onAccessibilityEscape={dismiss}
           style={styles.dialog}
         >
           <Text role="heading" variant="heading">

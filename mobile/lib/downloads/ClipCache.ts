@@ -60,6 +60,11 @@ export class ClipCache {
     await Promise.allSettled(filesOf(clipId).map((path) => this.files.remove(path)));
   }
 
+  async empty(): Promise<void> {
+    this.store.setState({ cached: [] });
+    await this.deleteStrays();
+  }
+
   async forgetVanished(): Promise<void> {
     const onDisk = new Set(await this.files.list());
     this.removeWhere(({ clipId }) => !filesOf(clipId).every((path) => onDisk.has(path)));

@@ -1,4 +1,5 @@
-import { createContext, type RefObject } from 'react';
+import type { ProviderName } from '@keva/core';
+import { createContext, type ComponentType, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useRequiredContext } from '@/lib/hooks/useRequiredContext';
 
@@ -38,6 +39,14 @@ export interface ShareSheet {
   shareImageOf(view: RefObject<View | null>): Promise<void>;
 }
 
+export interface SignInProvider {
+  name: ProviderName;
+  /** The provider's own, as its brand rules require. */
+  Button: ComponentType<{ onPress: () => void }>;
+  /** Resolves to null when the learner cancels. */
+  identify(): Promise<{ identityToken: string; displayName?: string } | null>;
+}
+
 /** The server's address, and the few things that only a phone can do. An entry point hands them in. */
 export interface Services {
   apiUrl: string;
@@ -45,6 +54,7 @@ export interface Services {
   screenReader: ScreenReader;
   clipFiles: ClipFiles;
   shareSheet: ShareSheet;
+  signInProviders: SignInProvider[];
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -51,8 +51,10 @@ export async function writeStored(learnerId: string, values: Partial<Stored>): P
   );
 }
 
-export async function eraseStored(learnerId: string): Promise<void> {
-  await AsyncStorage.multiRemove(Object.keys(SCHEMAS).map((name) => keyOf(learnerId, name)));
+export async function eraseStored(learnerId: string, except: StoredName[]): Promise<void> {
+  const kept = new Set<string>(except);
+  const names = Object.keys(SCHEMAS).filter((name) => !kept.has(name));
+  await AsyncStorage.multiRemove(names.map((name) => keyOf(learnerId, name)));
 }
 
 /** Whose token the token store holds. */
