@@ -36,18 +36,21 @@ export function datesThrough(first: LocalDate, last: LocalDate): LocalDate[] {
   return dates;
 }
 
-/**
- * The date at `instant` in `timeZone`, or in the system's zone when none is given. The formatter is
- * made anew because Hermes otherwise keeps the zone that the app was launched in.
- */
-export function localDateAt(instant: Date, timeZone?: string): LocalDate {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
+/** Reads the date of any instant in `timeZone`, or in the zone that the system is in right now. */
+export function dateReader(timeZone?: string): (instant: Date) => LocalDate {
+  const formatter = new Intl.DateTimeFormat('en-US', {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
     ...(timeZone && { timeZone }),
-  })
-    .format(instant)
-    .split('/');
-  return `${year}-${month}-${day}`;
+  });
+  return (instant) => {
+    const [month, day, year] = formatter.format(instant).split('/');
+    return `${year}-${month}-${day}`;
+  };
+}
+
+/** With a new reader each time, because Hermes otherwise keeps the zone of the app's launch. */
+export function localDateAt(instant: Date, timeZone?: string): LocalDate {
+  return dateReader(timeZone)(instant);
 }

@@ -1,4 +1,4 @@
-import { addDays, localDateAt, localDateSchema, type LocalDate } from '@keva/core';
+import { addDays, dateReader, localDateSchema, type LocalDate } from '@keva/core';
 import { z } from 'zod';
 import type { Learner } from '../models/learners';
 
@@ -7,6 +7,9 @@ const FIRST_ZONE = 'Pacific/Kiritimati';
 
 /** What a phone may say of where and when it is, in a request's query. */
 const deviceSchema = z.object({ today: localDateSchema, timezone: z.string() }).partial();
+
+/** One for each zone. A reader holds native memory that the garbage collector is slow to free. */
+const readers = new Map<string, (instant: Date) => LocalDate>();
 
 /** Reads a phone's dates, and replaces those that only a wrong clock could give. */
 export interface LearnerCalendar {
@@ -19,9 +22,9 @@ export function calendarOf(learner: Learner, query: unknown, now: Date): Learner
   const device = deviceSchema.parse(query);
   const timezone = timeZoneOr(device.timezone ?? learner.timezone, learner.timezone);
 
-  const currentDate = localDateAt(now, timezone);
-  const earliest = addDays(localDateAt(new Date(learner.createdAt), timezone), -1);
-  const latest = localDateAt(now, FIRST_ZONE);
+  const currentDate = readerFor(timezone)(now);
+  const earliest = addDays(readerFor(timezone)(new Date(learner.createdAt)), -1);
+  const latest = readerFor(FIRST_ZONE)(now);
   const believableDate = (date: LocalDate): LocalDate =>
     date >= earliest && date <= latest ? date : currentDate;
 
@@ -37,11 +40,17 @@ export function believableTimestamp(timestamp: string, now: Date): string {
 
 /** A zone that this server does not know must not lock a learner out. */
 export function timeZoneOr(name: string, fallback: string): string {
-  if (name === fallback) return name;
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    readerFor(name);
     return name;
   } catch {
     return fallback;
   }
+}
+
+function readerFor(timezone: string): (instant: Date) => LocalDate {
+  const key = timezone.toLowerCase();
+  const reader = readers.get(key) ?? dateReader(key);
+  readers.set(key, reader);
+  return reader;
 }
