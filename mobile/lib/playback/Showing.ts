@@ -11,6 +11,7 @@ export class Showing {
   private player: ClipPlayer | null = null;
   private viewing: Viewing | null = null;
   private resumeSec: number;
+  private shouldPlay = false;
 
   constructor(
     private readonly clip: Clip,
@@ -28,9 +29,11 @@ export class Showing {
       this.viewing?.observe(state);
       if (state.phase === 'ended') this.viewing?.flush();
     });
+    if (this.shouldPlay) player.play();
 
     return () => {
-      this.hold();
+      player.pause();
+      this.viewing?.flush();
       this.resumeSec = this.positionSec();
       unsubscribe();
       player.unload();
@@ -43,12 +46,14 @@ export class Showing {
   }
 
   play(): void {
+    this.shouldPlay = true;
     this.viewing ??= this.startViewing();
     this.player?.play();
   }
 
   /** Stops and hands over the time so far. It is not a skip, and the viewing can go on. */
   hold(): void {
+    this.shouldPlay = false;
     this.player?.pause();
     this.viewing?.flush();
   }
@@ -71,6 +76,7 @@ export class Showing {
 
   swipeAway(): void {
     if (!this.viewing) return;
+    this.shouldPlay = false;
     this.player?.pause();
     // Swiping past a clip that would not play says nothing about the learner's taste.
     if (this.player?.store.getState().phase === 'failed') this.viewing.flush();

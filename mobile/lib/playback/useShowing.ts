@@ -1,6 +1,6 @@
 import type { Clip } from '@keva/core';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, type Account } from '@/lib/account';
 import { deviceDate } from '@/lib/store/deviceDate';
@@ -33,15 +33,16 @@ export function useShowing(
 
   useEffect(() => player && showing.borrow(player), [showing, player]);
 
-  useEffect(() => {
-    if (isCurrent && player) deck.onScreen.setState({ showing });
-  }, [deck, showing, player, isCurrent]);
-
-  useEffect(() => {
+  // A layout effect, so that a swipe's clip starts without waiting for the screen to be drawn.
+  useLayoutEffect(() => {
     if (!isCurrent) showing.swipeAway();
     else if (canPlay && !isPaused) showing.play();
     else showing.hold();
-  }, [showing, player, isCurrent, canPlay, isPaused]);
+  }, [showing, isCurrent, canPlay, isPaused]);
+
+  useEffect(() => {
+    if (isCurrent && player) deck.onScreen.setState({ showing });
+  }, [deck, showing, player, isCurrent]);
 
   return { showing, isPaused };
 }

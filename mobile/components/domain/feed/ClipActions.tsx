@@ -8,7 +8,7 @@ import IconFileText from '@tabler/icons-react-native/IconFileText';
 import IconHeart from '@tabler/icons-react-native/IconHeart';
 import IconHeartFilled from '@tabler/icons-react-native/IconHeartFilled';
 import IconShare3 from '@tabler/icons-react-native/IconShare3';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { DOWNLOAD_ACTIONS, DownloadRing } from '@/components/domain/library/DownloadMark';
 import { useSaveRemoval } from '@/components/domain/library/useSaveRemoval';
 import { useAccount, useLearner } from '@/lib/account';
@@ -20,7 +20,13 @@ import type { Moment } from '@/navigation/routes';
 import { RAIL_ICON_SIZE, RailButton } from './RailButton';
 
 /** The rail of buttons down the side of a clip. */
-export function ClipActions({ clip, showing }: { clip: Clip; showing: Showing }): ReactNode {
+export const ClipActions = memo(function ClipActions({
+  clip,
+  showing,
+}: {
+  clip: Clip;
+  showing: Showing;
+}): ReactNode {
   const navigation = useNavigation();
   const thisMoment = (): Moment => ({ clip, positionMs: Math.round(showing.positionSec() * 1000) });
 
@@ -43,7 +49,7 @@ export function ClipActions({ clip, showing }: { clip: Clip; showing: Showing })
       <OfflineButton clip={clip} />
     </>
   );
-}
+});
 
 function SaveButton({ clip }: { clip: Clip }): ReactNode {
   const { store } = useAccount();
