@@ -1,13 +1,21 @@
-import { expect } from '@playwright/test';
-import { ADDRESS } from './backend';
+import { expect, type Browser, type CDPSession, type Locator, type Page } from '@playwright/test';
 
+export const ADDRESS = 'learner@example.com';
 const SCREEN = { width: 390, height: 844 };
 /** On the video, clear of every control. */
 const ON_VIDEO = { x: 50, y: 300 };
 
+type Name = string | RegExp;
+type Point = typeof ON_VIDEO;
+type Backend = { port: number; mailbox: Map<string, string> };
+
 /** One phone: the preview in a browser context of its own, worked by touch. */
 export class Phone {
-  static async open(browser, backend) {
+  readonly pager: Locator;
+  readonly clip: Locator;
+  readonly spokenWord: Locator;
+
+  static async open(browser: Browser, backend: Backend) {
     const context = await browser.newContext({
       viewport: SCREEN,
       isMobile: true,
@@ -18,34 +26,38 @@ export class Phone {
     return new Phone(page, await context.newCDPSession(page), backend);
   }
 
-  constructor(page, devTools, backend) {
-    Object.assign(this, { page, devTools, backend });
+  constructor(
+    readonly page: Page,
+    readonly devTools: CDPSession,
+    readonly backend: Backend,
+  ) {
+    this.pager = page.getByTestId('pager').filter({ visible: true });
     this.clip = page.getByTestId('current-clip').filter({ visible: true });
     this.spokenWord = this.clip.getByTestId('spoken-word');
   }
 
   launch(options = {}) {
-    const query = new URLSearchParams({ apiPort: this.backend.port, ...options });
+    const query = new URLSearchParams({ apiPort: `${this.backend.port}`, ...options });
     return this.page.goto(`${process.env.PREVIEW_URL}/?${query}`);
   }
 
-  button(name) {
+  button(name: Name) {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  heading(name) {
+  heading(name: Name) {
     return this.page.getByRole('heading', { name, exact: true });
   }
 
-  text(text) {
+  text(text: Name) {
     return this.page.getByText(text).filter({ visible: true });
   }
 
-  tap(name) {
+  tap(name: Name) {
     return this.button(name).click();
   }
 
-  openTab(name) {
+  openTab(name: Name) {
     return this.page.getByRole('tab', { name, exact: true }).click();
   }
 
@@ -53,24 +65,24 @@ export class Phone {
     for (let count = 0; count < screens; count += 1) await this.tap('Back');
   }
 
-  async signIn(options) {
+  async signIn(options = {}) {
     await this.launch(options);
     await this.tap('Continue with email');
     await this.page.getByLabel('Email address').fill(ADDRESS);
     await this.tap('Send code');
     await this.heading('Check your email').waitFor();
-    await this.page.getByLabel('6-digit code').fill(this.backend.mailbox.get(ADDRESS));
+    await this.page.getByLabel('6-digit code').fill(this.backend.mailbox.get(ADDRESS) ?? '');
     await this.heading('Check your email').waitFor({ state: 'detached' });
   }
 
-  async touch(type, point) {
+  async touch(type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) {
     await this.devTools.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: point ? [point] : [],
     });
   }
 
-  async drag(from, distance, holdMs = 0) {
+  async drag(from: Point, distance: number, holdMs = 0) {
     await this.touch('touchStart', from);
     await this.page.waitForTimeout(holdMs);
     for (let step = 1; step <= 10; step += 1) {
@@ -79,15 +91,20 @@ export class Phone {
     await this.touch('touchEnd');
   }
 
-  async dragRow(title, distance) {
-    const { x, y, width, height } = await this.button(`Reorder ${title}`).boundingBox();
-    await this.drag({ x: x + width / 2, y: y + height / 2 }, distance, 400);
+  async dragRow(title: string, distance: number) {
+    const handle = await this.button(`Reorder ${title}`).evaluate((element) =>
+      element.getBoundingClientRect(),
+    );
+    await this.drag(
+      { x: handle.x + handle.width / 2, y: handle.y + handle.height / 2 },
+      distance,
+      400,
+    );
   }
 
   /** Swipes up, and waits for the next page to settle. */
   async swipe() {
-    const pager = this.page.getByTestId('pager').filter({ visible: true });
-    const pageNumber = () => pager.evaluate((list) => list.scrollTop / list.clientHeight);
+    const pageNumber = () => this.pager.evaluate((list) => list.scrollTop / list.clientHeight);
     const before = await pageNumber();
     await this.drag({ x: ON_VIDEO.x, y: 560 }, -500);
     await expect.poll(pageNumber, { intervals: [30] }).toBeCloseTo(before + 1);
@@ -101,7 +118,7 @@ export class Phone {
     await Promise.all(touches.flat());
   }
 
-  async hold(name) {
+  async hold(name: Name) {
     await this.button(name).click({ delay: 700 });
     await this.page.getByRole('dialog').waitFor();
   }
@@ -111,7 +128,7 @@ export class Phone {
     return this.button(/ · \d:\d\d/);
   }
 
-  async openCollection(name) {
+  async openCollection(name: string) {
     await this.openTab('My Torah');
     await this.openTab('Collections');
     await this.tap(new RegExp(`^${name}`));
@@ -121,7 +138,7 @@ export class Phone {
   playing() {
     return this.page
       .locator('video')
-      .evaluateAll((videos) =>
+      .evaluateAll((videos: HTMLVideoElement[]) =>
         videos
           .filter((video) => !video.paused)
           .map(({ src, currentTime }) => ({ src, currentTime })),
@@ -130,17 +147,15 @@ export class Phone {
 
   /** Waits until the picture is moving, and returns where it was first seen playing. */
   async expectPlaying() {
-    let first;
+    let playing = await this.playing();
     await expect
-      .poll(async () => ([first] = await this.playing()), { intervals: [50] })
+      .poll(async () => (playing = await this.playing()), { intervals: [50] })
       .toHaveLength(1);
-    await expect
-      .poll(async () => (await this.playing())[0]?.currentTime, { intervals: [50] })
-      .toBeGreaterThan(first.currentTime);
-    return first;
+    await this.watchUntil(playing[0]?.currentTime ?? 0);
+    return playing[0];
   }
 
-  async watchUntil(seconds) {
+  async watchUntil(seconds: number) {
     await expect
       .poll(async () => (await this.playing())[0]?.currentTime, {
         intervals: [100],
@@ -156,30 +171,31 @@ export class Phone {
   /** The next word to turn gold, and where the video is at that moment. */
   nextSpokenWord() {
     return this.clip.evaluate(async (clip) => {
-      const spokenWord = () => clip.querySelector('[data-testid=spoken-word]');
-      const before = spokenWord();
-      while (!spokenWord() || spokenWord() === before) await new Promise(requestAnimationFrame);
-      return {
-        text: spokenWord().textContent.trim(),
-        positionMs: clip.querySelector('video').currentTime * 1000,
-      };
+      const before = clip.querySelector('[data-testid=spoken-word]');
+      let word = before;
+      while (!word || word === before) {
+        await new Promise(requestAnimationFrame);
+        word = clip.querySelector('[data-testid=spoken-word]');
+      }
+      const positionMs = Number(clip.querySelector('video')?.currentTime) * 1000;
+      return { text: word.textContent.trim(), positionMs };
     });
   }
 
-  async playFromTranscript(cue) {
+  async playFromTranscript(cue: { text: string }) {
     await this.tap('Transcript');
     await this.page.getByRole('button', { name: cue.text }).click();
     await this.expectPlaying();
   }
 
-  async search(tab, text) {
+  async search(tab: string, text: string) {
     await this.tap('Search');
     await this.page.getByRole('searchbox').fill(text);
     await this.openTab(tab);
   }
 
   /** Plays a clip from its rabbi's profile. */
-  async playFromProfile(rabbi, title) {
+  async playFromProfile(rabbi: string, title: string) {
     await this.search('Rabbis', rabbi);
     await this.tap(new RegExp(`^${rabbi}`));
     await this.tap(new RegExp(`^${title}`));

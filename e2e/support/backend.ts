@@ -5,8 +5,7 @@ import { signIn } from '@keva/server/testing/learner';
 import { createScratchDatabase } from '@keva/server/testing/scratchDatabase';
 import { pino } from 'pino';
 import supertest from 'supertest';
-
-export const ADDRESS = 'learner@example.com';
+import { ADDRESS } from './Phone';
 
 export const clipTitled = (title) => sampleCatalogue.clips.find((clip) => clip.title === title);
 
