@@ -1,7 +1,7 @@
 import type { Clip } from '@keva/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFollowToggle } from '@/components/domain/rabbis/useFollowToggle';
 import { Avatar } from '@/components/ui/Avatar';
 import { PillButton } from '@/components/ui/PillButton';
@@ -11,6 +11,9 @@ import { space } from '@/lib/theme';
 import { Fading } from './Fading';
 import type { FadingControls } from './useFadingControls';
 
+/** On a narrower screen, the name needs the photo's room. */
+const WIDTH_FOR_PHOTO = 360;
+
 export function ClipDetails({
   clip,
   controls,
@@ -19,6 +22,7 @@ export function ClipDetails({
   controls: FadingControls;
 }): ReactNode {
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const { rabbi } = clip;
   const follow = useFollowToggle(rabbi.id);
 
@@ -30,11 +34,11 @@ export function ClipDetails({
           onPress={() => navigation.navigate('Rabbi', { rabbi })}
           style={styles.rabbi}
         >
-          <Avatar uri={rabbi.photoUrl} size={36} />
+          {width >= WIDTH_FOR_PHOTO && <Avatar uri={rabbi.photoUrl} size={36} />}
           <Text
             variant="strong"
             color="white"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={TIGHT_FONT_SCALE}
             style={styles.name}
           >

@@ -59,7 +59,7 @@ it('has live clips next, once it has gone live', async () => {
 it('says so when nothing is cached', async () => {
   await launchWithNothingCached();
 
-  expect(screen.getByText('No clips on this phone yet')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing here to play offline')).toBeOnTheScreen();
 });
 
 it('leaves the tabs working when nothing is cached', async () => {

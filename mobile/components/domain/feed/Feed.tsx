@@ -40,8 +40,8 @@ export function Feed({ scope, offer }: Props): ReactNode {
     return (
       <EmptyState
         icon={IconWifiOff}
-        title="No clips on this phone yet"
-        detail="Keva keeps trying to connect. Clips that you watch or download will play offline."
+        title="Nothing here to play offline"
+        detail="Keva keeps trying to connect. Clips that you watch or download are kept for next time."
         action={{ label: 'Try again', onPress: refetch }}
       />
     );

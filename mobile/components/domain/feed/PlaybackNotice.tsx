@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   panel: {
-    maxWidth: '62%',
+    maxWidth: '54%',
     gap: space.md,
     padding: space.lg,
     borderRadius: radius.sheet,
