@@ -26,7 +26,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${ASSETS}/icon.png`,
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    // Asked for by the share sheet, when the learner chooses "Save Image".
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Keva adds the card that you chose to save.' },
+  },
   android: {
     package: APP_ID,
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),

@@ -1,8 +1,7 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 const STYLES = `
-  /* A gesture detector would otherwise keep the pager from scrolling by touch. */
-  [data-testid='tap-surface'] { touch-action: pan-y !important; }
+  /* A drag from the handle would otherwise scroll its list. */
   [data-testid='drag-handle'] { touch-action: none !important; }
   /* Fields draw their own focus. */
   input { outline: none; }
@@ -14,6 +13,9 @@ export function mendBrowser(): void {
 
   // A text field in a sheet asks for the focused input by a name that only phones have.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // Only a phone can be told where its screen reader's focus should go.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
 
   // A browser would scroll the page to reach a field that is still sliding in with its sheet.
   HTMLInputElement.prototype.focus = function () {

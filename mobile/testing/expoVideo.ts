@@ -18,7 +18,10 @@ export function soundingUris() {
   return videoPlayers.filter((player) => player.playing).map((player) => player.uri);
 }
 
-/** A URI that holds "expired" fails, "hangs" never loads, and "slow" takes a second to go in. */
+/**
+ * A URI that holds "expired" fails, "hangs" never loads, and "slow" takes a second to go in. One
+ * that is "unanswered" hangs too, and on iOS never goes in at all.
+ */
 class FakePlayer extends EventEmitter {
   uri = null;
   status = 'idle';
@@ -45,6 +48,7 @@ class FakePlayer extends EventEmitter {
   async replaceAsync(uri) {
     this.refuseIfReleased();
     if (uri?.includes('slow')) await new Promise((resolve) => setTimeout(resolve, 1000));
+    if (uri?.includes('unanswered') && Platform.OS === 'ios') await new Promise(() => {});
     Object.assign(this, { uri, positionMs: 0, isStalled: false });
     this.setStatus(uri ? 'loading' : 'idle');
   }
@@ -95,7 +99,7 @@ class FakePlayer extends EventEmitter {
 
   statusOfUri() {
     if (this.uri.includes('expired')) return 'error';
-    return this.isStalled || this.uri.includes('hangs') ? 'loading' : 'readyToPlay';
+    return this.isStalled || /hangs|unanswered/.test(this.uri) ? 'loading' : 'readyToPlay';
   }
 
   setStatus(status) {

@@ -1,11 +1,14 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { FixedMode, radius, space, themedStyles, useMode } from '@/lib/theme';
@@ -32,6 +35,7 @@ export function Sheet({ title, header, onClose, children }: Props): ReactNode {
   const mode = useMode();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  const top = useRef<View>(null);
 
   useEffect(() => {
     sheet.current?.present();
@@ -53,16 +57,23 @@ export function Sheet({ title, header, onClose, children }: Props): ReactNode {
     if (sheet.current) onClose();
   }
 
+  function takeFocus(index: number): void {
+    if (index === 0 && top.current) AccessibilityInfo.sendAccessibilityEvent(top.current, 'focus');
+  }
+
   return (
     <BottomSheetModal
       ref={sheet}
+      onChange={takeFocus}
       onDismiss={reportDismissal}
       stackBehavior="push"
       accessible={false}
       topInset={insets.top + space.lg}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      backgroundComponent={Surface}
       backgroundStyle={styles.surface}
+      handleComponent={Handle}
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -73,11 +84,13 @@ export function Sheet({ title, header, onClose, children }: Props): ReactNode {
           style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
         >
           <FixedMode value={mode}>
-            {header ?? (
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            )}
+            <View ref={top} accessible>
+              {header ?? (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+            </View>
             {children}
           </FixedMode>
         </View>
@@ -98,10 +111,19 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+// The library's own surface and handle are two stops for a screen reader, and neither does anything.
+function Surface({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return <BottomSheetHandle {...props} accessible={false} />;
+}
+
 const useStyles = themedStyles((colors) => ({
   surface: {
     backgroundColor: colors.card,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

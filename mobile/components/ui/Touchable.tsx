@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { haptics } from '@/lib/haptics';
 import { TOUCH_TARGET } from '@/lib/theme';
 
@@ -28,7 +28,8 @@ export function Touchable({
 
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no word for a tab, and would not say that it can be tapped.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       onPress={press}
       style={({ pressed }) => [

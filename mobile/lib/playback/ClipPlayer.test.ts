@@ -23,6 +23,16 @@ it('ends up with the last clip asked for when loads overlap', async () => {
   expect(soundingUris()).toEqual(['second']);
 });
 
+it('is not held up for good by a load that the network never answers', async () => {
+  const { player } = playing('unanswered');
+  await wait(1);
+
+  player.load(clipNamed('second'), 0);
+  await wait(STALL_LIMIT_SEC);
+
+  expect(soundingUris()).toEqual(['second']);
+});
+
 it('starts from the position that it was given', async () => {
   const { state } = playing('slow', { startSec: 42 });
 

@@ -99,7 +99,7 @@ export class ClipPlayer {
 
     this.lastReplace = this.lastReplace
       .then(async () => {
-        if (isWanted()) await this.video.replaceAsync(uri);
+        if (isWanted()) await withinStallLimit(this.video.replaceAsync(uri));
         if (!load || !isWanted()) return;
         this.store.setState({ loadedClipId: load.clip.id });
         this.seek(this.store.getState().positionSec);
@@ -198,4 +198,12 @@ export class ClipPlayer {
     this.store.setState({ phase: 'failed', isPlaying: false });
     this.obeyIntent();
   }
+}
+
+/** On iOS a load waits for the network, and one that hangs would hold up all those after it. */
+function withinStallLimit(loading: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The load stalled.')), STALL_LIMIT_MS);
+    void loading.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }

@@ -3,6 +3,9 @@ import { createStore } from 'zustand';
 import type { ClipPlayer } from './ClipPlayer';
 import type { Viewing } from './Viewing';
 
+/** A player that stays stopped this long, and is not buffering, was stopped by a call or an alarm. */
+const INTERRUPTION_MS = 1000;
+
 /** One page of a pager: it borrows a player while it is near the screen, and counts what is watched. */
 export class Showing {
   /** Whether the learner has paused it. Leaving the screen holds it still without this. */
@@ -12,6 +15,7 @@ export class Showing {
   private viewing: Viewing | null = null;
   private resumeSec: number;
   private shouldPlay = false;
+  private interruptionTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly clip: Clip,
@@ -25,9 +29,10 @@ export class Showing {
   borrow(player: ClipPlayer): () => void {
     this.player = player;
     player.load(this.clip, this.resumeSec);
-    const unsubscribe = player.store.subscribe((state) => {
+    const unsubscribe = player.store.subscribe((state, previous) => {
       this.viewing?.observe(state);
       if (state.phase === 'ended') this.viewing?.flush();
+      if (state.isPlaying !== previous.isPlaying) this.watchForInterruption(player);
     });
     if (this.shouldPlay) player.play();
 
@@ -36,6 +41,7 @@ export class Showing {
       this.viewing?.flush();
       this.resumeSec = this.positionSec();
       unsubscribe();
+      clearTimeout(this.interruptionTimer);
       player.unload();
       this.player = null;
     };
@@ -84,5 +90,15 @@ export class Showing {
 
     this.viewing = null;
     this.moveTo(this.startSec);
+  }
+
+  /** The system never resumes what it has stopped, so the clip shows as paused and a tap goes on. */
+  private watchForInterruption(player: ClipPlayer): void {
+    clearTimeout(this.interruptionTimer);
+    if (!this.shouldPlay) return;
+    this.interruptionTimer = setTimeout(() => {
+      const { isPlaying, phase } = player.store.getState();
+      if (this.shouldPlay && !isPlaying && phase === 'ready') this.isPaused.setState(true);
+    }, INTERRUPTION_MS);
   }
 }

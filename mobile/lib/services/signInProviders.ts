@@ -12,6 +12,8 @@ export function phoneSignInProviders({
   iosClientId?: string;
 }): SignInProvider[] {
   const providers = Platform.OS === 'ios' ? [appleSignIn] : [];
-  if (webClientId) providers.push(createGoogleSignIn({ webClientId, iosClientId }));
+  const hasOwnClientId = Platform.OS !== 'ios' || Boolean(iosClientId);
+  if (webClientId && hasOwnClientId)
+    providers.push(createGoogleSignIn({ webClientId, iosClientId }));
   return providers;
 }

@@ -46,3 +46,15 @@ it('gathers the watch events of half a minute into one upload', async () => {
 
   expect(server.linesSent()).toEqual(['GET /sync', 'POST /watch-events', 'GET /sync']);
 });
+
+it('does not sync again each time the same network is reported', async () => {
+  const server = await launchOffline();
+  setConnected(true);
+  await wait(0);
+  server.requests.length = 0;
+
+  setConnected(true);
+  await wait(0);
+
+  expect(server.linesSent()).toEqual([]);
+});

@@ -24,7 +24,11 @@ export function startSyncTriggers(loop: SyncLoop, store: LearnerStore): () => vo
     if (!isOnline) loop.after(retryDelayMs(0));
   });
 
-  const network = addNetworkStateListener(({ isConnected }) => {
+  // Android reports every change in the signal's strength, which is no reason to sync.
+  let lastNetwork = '';
+  const network = addNetworkStateListener(({ isConnected, type }) => {
+    if (lastNetwork === `${type} ${isConnected}`) return;
+    lastNetwork = `${type} ${isConnected}`;
     if (isConnected) void loop.now();
     else onlineManager.setOnline(false);
   });

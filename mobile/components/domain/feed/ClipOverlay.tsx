@@ -19,10 +19,9 @@ interface Props {
   player: ClipPlayer | undefined;
   showing: Showing;
   controls: FadingControls;
-  children: ReactNode;
 }
 
-export function ClipOverlay({ clip, player, showing, controls, children }: Props): ReactNode {
+export function ClipOverlay({ clip, player, showing, controls }: Props): ReactNode {
   const { areCaptionsOn } = useCaptionsChoice();
   return (
     <View style={styles.overlay}>
@@ -35,7 +34,6 @@ export function ClipOverlay({ clip, player, showing, controls, children }: Props
           <ClipActions clip={clip} showing={showing} />
         </Fading>
       </View>
-      {children}
       <Fading controls={controls}>
         <ClipProgress clip={clip} player={player} />
       </Fading>

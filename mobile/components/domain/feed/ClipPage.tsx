@@ -1,5 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TapSurface, type Point } from '@/components/ui/TapSurface';
 import { useAccount } from '@/lib/account';
 import { haptics } from '@/lib/haptics';
 import type { ClipPlayer } from '@/lib/playback/ClipPlayer';
@@ -10,24 +11,20 @@ import { ClipOverlay } from './ClipOverlay';
 import { ClipPicture } from './ClipPicture';
 import { Heart } from './Heart';
 import { PlaybackNotice } from './PlaybackNotice';
-import { ReaderControls } from './ReaderControls';
-import { TapSurface, type Point } from './TapSurface';
 import { useFadingControls } from './useFadingControls';
 
 interface Props {
   clip: PagerClip;
-  index: number;
   isLast: boolean;
   height: number;
   /** Only the current page and its two neighbours have one. */
   player: ClipPlayer | undefined;
   isCurrent: boolean;
   canPlay: boolean;
-  onGoTo: (index: number) => void;
 }
 
 export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
-  const { clip, index, isLast, height, player, isCurrent, canPlay, onGoTo } = props;
+  const { clip, isLast, height, player, isCurrent, canPlay } = props;
   const { showing, isPaused } = useShowing(clip, player, { isCurrent, canPlay });
   const phase = usePlayerState(player, (state) => state.phase);
   const isResting = phase === 'ended' || phase === 'failed';
@@ -60,14 +57,7 @@ export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
         player={isCurrent ? player : undefined}
         showing={showing}
         controls={controls}
-      >
-        <ReaderControls
-          isPaused={isPaused}
-          onTogglePause={() => showing.togglePause()}
-          onPrevious={index > 0 ? () => onGoTo(index - 1) : undefined}
-          onNext={isLast ? undefined : () => onGoTo(index + 1)}
-        />
-      </ClipOverlay>
+      />
       {isCurrent && (
         <PlaybackNotice phase={phase} isPaused={isPaused} isLast={isLast} showing={showing} />
       )}

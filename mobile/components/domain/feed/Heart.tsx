@@ -9,8 +9,8 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import type { Point } from '@/components/ui/TapSurface';
 import { palettes } from '@/lib/theme';
-import type { Point } from './TapSurface';
 
 const SIZE = 120;
 const SHOWN_MS = 600;

@@ -1,14 +1,16 @@
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconRotate from '@tabler/icons-react-native/IconRotate';
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useIsScreenReaderOn } from '@/lib/hooks/useIsScreenReaderOn';
 import type { PlayerState } from '@/lib/playback/ClipPlayer';
 import type { Showing } from '@/lib/playback/Showing';
 import { palettes, radius, space } from '@/lib/theme';
 
 const { white, smoke } = palettes.dark;
+const FAILURE = 'This clip didn’t play';
 
 interface Props {
   phase: PlayerState['phase'];
@@ -27,23 +29,21 @@ export function PlaybackNotice(props: Props): ReactNode {
 }
 
 function Reason({ phase, isPaused, isLast, showing }: Props): ReactNode {
-  if (phase === 'ended' || phase === 'failed') {
+  if (phase === 'ended') {
     return (
-      <View style={styles.panel}>
-        {phase === 'ended' ? (
-          <Button icon={IconRotate} label="Replay" onPress={() => showing.replay()} />
-        ) : (
-          <>
-            <Text role="alert" variant="strong" color="white" centered>
-              This clip didn’t play
-            </Text>
-            <Button label="Try again" onPress={() => showing.play()} />
-          </>
-        )}
-        <Text variant="note" color="white" centered>
-          {isLast ? 'That was the last one here' : 'Swipe up for the next lesson'}
+      <Rest spoken="The clip has ended" isLast={isLast}>
+        <Button icon={IconRotate} label="Replay" onPress={() => showing.replay()} />
+      </Rest>
+    );
+  }
+  if (phase === 'failed') {
+    return (
+      <Rest spoken={FAILURE} isLast={isLast}>
+        <Text variant="strong" color="white" centered>
+          {FAILURE}
         </Text>
-      </View>
+        <Button label="Try again" onPress={() => showing.play()} />
+      </Rest>
     );
   }
   if (!isPaused && phase === 'ready') return null;
@@ -55,6 +55,31 @@ function Reason({ phase, isPaused, isLast, showing }: Props): ReactNode {
       ) : (
         <ActivityIndicator size="large" color={white} />
       )}
+    </View>
+  );
+}
+
+/** What a clip that has stopped for good offers, and the way on from it. */
+function Rest({
+  spoken,
+  isLast,
+  children,
+}: {
+  spoken: string;
+  isLast: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const wayOn = useIsScreenReaderOn()
+    ? 'Or go on to the next clip'
+    : 'Swipe up for the next lesson';
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+
+  return (
+    <View style={styles.panel}>
+      {children}
+      <Text variant="note" color="white" centered>
+        {isLast ? 'That was the last one here' : wayOn}
+      </Text>
     </View>
   );
 }

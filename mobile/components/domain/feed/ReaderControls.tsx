@@ -4,36 +4,54 @@ import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFil
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { useIsScreenReaderOn } from '@/lib/hooks/useIsScreenReaderOn';
+import { useDeck } from '@/lib/playback/Deck';
+import type { Showing } from '@/lib/playback/Showing';
 import { space } from '@/lib/theme';
 
 interface Props {
-  isPaused: boolean;
-  onTogglePause: () => void;
-  onPrevious?: () => void;
-  onNext?: () => void;
+  index: number;
+  count: number;
+  onGoTo: (index: number) => void;
 }
 
-/** A screen reader takes the swipe and the tap for itself, so they are offered as buttons. */
-export function ReaderControls({ isPaused, onTogglePause, onPrevious, onNext }: Props): ReactNode {
-  if (!useIsScreenReaderOn()) return null;
-
+/**
+ * A screen reader takes the swipe and the tap for itself, so they are offered as buttons. These stand
+ * outside the pages, so that its focus stays on Next from clip to clip.
+ */
+export function ReaderControls({ index, count, onGoTo }: Props): ReactNode {
+  const { showing } = useStore(useDeck().onScreen);
   return (
     <View style={styles.controls}>
-      {onPrevious && (
-        <RoundButton label="Previous clip" icon={IconChevronUp} onPress={onPrevious} />
-      )}
       <RoundButton
-        label={isPaused ? 'Play' : 'Pause'}
-        icon={isPaused ? IconPlayerPlayFilled : IconPlayerPauseFilled}
-        onPress={onTogglePause}
+        label="Previous clip"
+        icon={IconChevronUp}
+        disabled={index === 0}
+        onPress={() => onGoTo(index - 1)}
       />
-      {onNext && <RoundButton label="Next clip" icon={IconChevronDown} onPress={onNext} />}
+      {showing && <PauseButton showing={showing} />}
+      <RoundButton
+        label="Next clip"
+        icon={IconChevronDown}
+        disabled={index === count - 1}
+        onPress={() => onGoTo(index + 1)}
+      />
     </View>
   );
 }
 
+function PauseButton({ showing }: { showing: Showing }): ReactNode {
+  const isPaused = useStore(showing.isPaused);
+  return (
+    <RoundButton
+      label={isPaused ? 'Play' : 'Pause'}
+      icon={isPaused ? IconPlayerPlayFilled : IconPlayerPauseFilled}
+      onPress={() => showing.togglePause()}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', justifyContent: 'center', gap: space.lg },
+  controls: { flexDirection: 'row', justifyContent: 'center', gap: space.lg, padding: space.xs },
 });

@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { haptics } from '@/lib/haptics';
+import { soundingUris, videoPlayers } from '@/testing/expoVideo';
+import { hang } from '@/testing/fakeServer';
+import { launchIntoFeed, pass, press } from '@/testing/launchApp';
+
+let server;
+
+beforeEach(async () => {
+  server = await launchIntoFeed();
+});
+
+async function tap(times) {
+  const [surface] = screen.getAllByTestId('tap-surface', { includeHiddenElements: true });
+  for (let count = 0; count < times; count += 1)
+    fireEvent.press(surface, { nativeEvent: { pageX: 100, pageY: 300 } });
+  await pass(0.5);
+}
+
+const changesSent = () => server.linesSent().filter((line) => line.includes('/saves/'));
+
+describe('a double-tap', () => {
+  it('saves the clip at once, with a haptic', async () => {
+    const haptic = jest.spyOn(haptics, 'saved');
+    server.fault = hang;
+
+    await tap(2);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    expect(haptic).toHaveBeenCalled();
+  });
+
+  it('does not pause the clip', async () => {
+    await tap(2);
+
+    expect(soundingUris()).toHaveLength(1);
+  });
+});
+
+it('saves a clip that is marked for offline', async () => {
+  await press('Download for offline');
+
+  expect(changesSent()).toEqual([
+    expect.stringMatching(/^PUT \/saves\/[^/]+$/),
+    expect.stringMatching(/\/offline$/),
+  ]);
+});
+
+it('shows as paused when the system stops it for a call', async () => {
+  videoPlayers[0].pause();
+
+  await pass(2);
+
+  expect(screen.getByLabelText('Paused')).toBeOnTheScreen();
+});
+
+it('plays on by itself after a stall', async () => {
+  videoPlayers[0].isStalled = true;
+  await pass(3);
+
+  videoPlayers[0].isStalled = false;
+  await pass(1);
+
+  expect(soundingUris()).toHaveLength(1);
+});
