@@ -12,6 +12,11 @@ export function deviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+/** Tells the server when and where the phone is. */
+export function deviceQuery(): { today: LocalDate; timezone: string } {
+  return { today: deviceDate(), timezone: deviceTimeZone() };
+}
+
 /** Reports the date as each minute turns and as the app comes to the front. Returns its stop. */
 export function watchDeviceDate(report: (date: LocalDate) => void): () => void {
   let timer: ReturnType<typeof setTimeout>;

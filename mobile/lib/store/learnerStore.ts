@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import { applyChange } from '@/lib/sync/applyChange';
-import type { Change } from '@/lib/sync/changes';
+import { supersedes, type Change } from '@/lib/sync/changes';
 import { deviceDate } from './deviceDate';
 import { readStored, type Stored } from './storage';
 
@@ -81,7 +81,8 @@ function createLearnerStore(stored: StoredState): LearnerStore {
 function withChange({ synced, outbox, data }: LearnerState, change: Change): Pending {
   const lastNumber = outbox.at(-1)?.number ?? synced?.sentThrough ?? 0;
   const entry = { number: lastNumber + 1, key: randomUUID(), change };
-  return { outbox: [...outbox, entry], data: applyChange(data, change) };
+  const stillNeeded = outbox.filter((earlier) => !supersedes(change, earlier.change));
+  return { outbox: [...stillNeeded, entry], data: applyChange(data, change) };
 }
 
 function pendingAfter(synced: Stored['synced'], entries: Stored['outbox']): Pending {

@@ -9,7 +9,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { startFakeServer } from '@/testing/fakeServer';
 import { clipNamed, collectionOf, dayOf, MONDAY, saveOf } from '@/testing/samples';
 import { openTestAccount } from '@/testing/signedIn';
-import { nameSchemaBeside, setInCollection } from './collections';
+import { moveInCollection, nameSchemaBeside, setInCollection } from './collections';
 import { saveClip } from './saves';
 import { useToast } from './toasts';
 
@@ -37,6 +37,16 @@ it('stores a full library and five years of days in less than Android reads as o
 
   expect(stored).toContain(clips.at(-1).id);
   expect(Buffer.byteLength(stored)).toBeLessThan(ANDROID_ENTRY_LIMIT_BYTES);
+});
+
+it('keeps only the last of a collection’s waiting reorders', () => {
+  const collection = () => store.getState().data.collections[0];
+
+  for (let from = 0; from < 20; from += 1) moveInCollection(store, collection(), from, from + 1);
+
+  expect(store.getState().outbox).toMatchObject([
+    { change: { collection: { clipIds: collection().clipIds } } },
+  ]);
 });
 
 it('says why one more clip cannot be saved', () => {

@@ -25,6 +25,13 @@ export class SyncLoop {
     this.timer ??= setTimeout(() => void this.now(), delayMs);
   }
 
+  /** Starts the retries, in place of any sync that was planned for later. */
+  retrySoon(): void {
+    if (this.retries > 0) return;
+    this.cancelTimer();
+    this.after(retryDelayMs(0));
+  }
+
   stop(): void {
     this.isStopped = true;
     this.cancelTimer();

@@ -35,3 +35,9 @@ export const outboxEntrySchema = z.object({ number: z.int(), key: idSchema, chan
 
 export type Change = z.infer<typeof changeSchema>;
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+/** A reorder holds its collection's whole order, so keeping each one would soon fill the outbox. */
+export function supersedes(change: Change, earlier: Change): boolean {
+  if (change.type !== 'reorderCollection' || earlier.type !== 'reorderCollection') return false;
+  return change.collection.id === earlier.collection.id;
+}

@@ -8,7 +8,7 @@ import {
   startFakeServer,
 } from '@/testing/fakeServer';
 import { wait } from '@/testing/phone';
-import { goalOf, watchEvent } from '@/testing/samples';
+import { goalOf, MONDAY, watchEvent } from '@/testing/samples';
 import { openTestAccount, secondsToday } from '@/testing/signedIn';
 
 let server, account;
@@ -43,6 +43,26 @@ it('sends the outbox in order, with neighbouring watch events in one batch', asy
     'POST /watch-events',
     'GET /sync',
   ]);
+});
+
+it('sends the minutes that met a raised goal ahead of the change itself', async () => {
+  watch(600);
+  state().enqueue({ type: 'setGoal', goalChange: { ...goalOf(20), localDate: MONDAY } });
+  watch(600);
+
+  await account.sync.now();
+
+  expect(server.linesSent().slice(-2)).toEqual(['PUT /goal', 'GET /sync']);
+});
+
+it('gets a long outbox through a connection that drops every fifth request', async () => {
+  server.fault = (request) =>
+    server.requests.length % 5 === 0 ? noNetwork() : server.answer(request);
+  for (let count = 0; count < 10; count += 1) setGoal();
+
+  await wait(10);
+
+  expect(state().outbox).toEqual([]);
 });
 
 it('sends a month of offline events in batches of 500', async () => {

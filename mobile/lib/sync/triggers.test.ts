@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { noNetwork, startFakeServer } from '@/testing/fakeServer';
 import { setAppState, setConnected, wait } from '@/testing/phone';
 import { watchEvent } from '@/testing/samples';
@@ -57,4 +58,15 @@ it('does not sync again each time the same network is reported', async () => {
   await wait(0);
 
   expect(server.linesSent()).toEqual([]);
+});
+
+it('looks for the server two seconds after any call fails, even with an upload planned', async () => {
+  const server = startFakeServer();
+  const { store } = await openTestAccount();
+  store.getState().finishDraft(watchEvent(6));
+
+  onlineManager.setOnline(false);
+  await wait(2);
+
+  expect(server.events()).toHaveLength(1);
 });

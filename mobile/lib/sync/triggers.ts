@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { retryDelayMs } from '@/lib/connection';
 import type { LearnerStore } from '@/lib/store/learnerStore';
 import type { SyncLoop } from './SyncLoop';
 
@@ -13,15 +12,16 @@ export function startSyncTriggers(loop: SyncLoop, store: LearnerStore): () => vo
 
   const stopWatchingStore = store.subscribe((state, previous) => {
     if (state.deviceDate !== previous.deviceDate) void loop.now();
-    if (state.outbox.length <= previous.outbox.length) return;
+    const newest = state.outbox.at(-1);
+    if (!newest || newest === previous.outbox.at(-1)) return;
 
-    if (state.outbox.at(-1)?.change.type === 'watch') loop.after(WATCH_BATCH_DELAY_MS);
+    if (newest.change.type === 'watch') loop.after(WATCH_BATCH_DELAY_MS);
     else void loop.now();
   });
 
   // Any call may find the server gone. The loop's retries are what find it again.
   const stopWatchingServer = onlineManager.subscribe((isOnline) => {
-    if (!isOnline) loop.after(retryDelayMs(0));
+    if (!isOnline) loop.retrySoon();
   });
 
   // Android reports every change in the signal's strength, which is no reason to sync.
