@@ -35,7 +35,7 @@ export function startFakeServer(snapshot) {
       ...snapshot,
     },
     publish(clip, cues = []) {
-      published.set(clip.id, clip);
+      published.set(clip.id, { ...clip, transcriptHash: JSON.stringify(cues) });
       server.routes[`GET /clips/${clip.id}`] = () => json(clip);
       server.routes[`GET /clips/${clip.id}/media`] = () => json(clip);
       server.routes[`GET /clips/${clip.id}/transcript`] = () => json({ cues });

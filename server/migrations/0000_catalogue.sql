@@ -4,7 +4,7 @@ CREATE FUNCTION is_media_key(key text) RETURNS boolean LANGUAGE sql IMMUTABLE
   RETURN key ~ '^[^/\\.][^/\\]*(/[^/\\.][^/\\]*)*$';
 
 CREATE FUNCTION are_topics(topics text[]) RETURNS boolean LANGUAGE sql IMMUTABLE
-  RETURN cardinality(topics) <= 10 AND NOT EXISTS (
+  RETURN coalesce(array_ndims(topics), 1) = 1 AND cardinality(topics) <= 10 AND NOT EXISTS (
     SELECT FROM unnest(topics) AS topic
     WHERE topic IS NULL OR topic <> btrim(topic) OR char_length(topic) NOT BETWEEN 1 AND 60
   );
@@ -144,19 +144,19 @@ CREATE TRIGGER mark_inserted AFTER INSERT ON transcript_cues
 CREATE TRIGGER mark_deleted AFTER DELETE ON transcript_cues
   REFERENCING OLD TABLE AS changed EXECUTE FUNCTION mark_transcribed_clips();
 
--- A new rabbi has no clips and a new clip has no cues, whatever the INSERT says.
-CREATE FUNCTION start_without_clips() RETURNS trigger LANGUAGE plpgsql AS $$
+-- clip_count and has_transcript are the true ones, whatever an INSERT or an upsert says.
+CREATE FUNCTION set_clip_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  NEW.clip_count := 0;
+  NEW.clip_count := (SELECT count(*) FROM listings WHERE key = 'rabbi:' || NEW.id);
   RETURN NEW;
 END $$;
-CREATE TRIGGER start_without_clips BEFORE INSERT ON rabbis
-  FOR EACH ROW EXECUTE FUNCTION start_without_clips();
+CREATE TRIGGER set_clip_count BEFORE INSERT ON rabbis
+  FOR EACH ROW EXECUTE FUNCTION set_clip_count();
 
-CREATE FUNCTION start_without_transcript() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION set_has_transcript() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  NEW.has_transcript := false;
+  NEW.has_transcript := EXISTS (SELECT FROM transcript_cues WHERE clip_id = NEW.id);
   RETURN NEW;
 END $$;
-CREATE TRIGGER start_without_transcript BEFORE INSERT ON clips
-  FOR EACH ROW EXECUTE FUNCTION start_without_transcript();
+CREATE TRIGGER set_has_transcript BEFORE INSERT ON clips
+  FOR EACH ROW EXECUTE FUNCTION set_has_transcript();

@@ -42,6 +42,8 @@ CREATE TABLE follows (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   rabbi_id uuid NOT NULL REFERENCES rabbis,
   created_at timestamptz NOT NULL,
+  -- More than one when devices followed without knowing of each other.
+  times_made integer NOT NULL DEFAULT 1,
   PRIMARY KEY (user_id, rabbi_id)
 );
 

@@ -3,14 +3,15 @@
 -- Lower-case words with one space between them. Accents, vowel points, invisible marks, apostrophes
 -- and quotes (which serve as gershayim) vanish; a maqaf and all other punctuation split; and final
 -- Hebrew letters take their ordinary form. Hebrew is named by range so that no locale changes this.
+-- "G-d" is read as the word that it stands for.
 CREATE FUNCTION fold_for_search(original text) RETURNS text LANGUAGE sql IMMUTABLE
   RETURN btrim(regexp_replace(
     translate(
-      lower(regexp_replace(
+      regexp_replace(lower(regexp_replace(
         normalize(replace(original, '´', ''), NFKD),
         '[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u00ad\u200b-\u200f''"`‘’“”ʻʼʾʿ׳״]',
         '', 'g'
-      )),
+      )), '\mg-d', 'god', 'g'),
       'ךםןףץ', 'כמנפצ'
     ),
     '[^[:alnum:]\u05d0-\u05ea]+', ' ', 'g'
@@ -107,8 +108,9 @@ BEGIN
     ))
     FROM string_to_table(fold_for_search(typed), ' ') WITH ORDINALITY AS words (word, place),
       LATERAL (
-        SELECT string_agg(array_to_string(spellings, ' | '), ' | ')
-        FROM term_spellings
+        -- With an s too, which is what folding leaves of a possessive.
+        SELECT string_agg(format('%1$s | %1$ss', spelling), ' | ')
+        FROM term_spellings, unnest(spellings) AS spelling
         WHERE word = ANY (spellings)
           OR (char_length(word) >= 4 AND ' ' || array_to_string(spellings, ' ') LIKE '% ' || word || '%')
       ) AS others (spellings)

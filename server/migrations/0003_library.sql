@@ -5,6 +5,8 @@ CREATE TABLE saves (
   clip_id uuid NOT NULL REFERENCES clips,
   saved_at timestamptz NOT NULL,
   offline_requested boolean NOT NULL DEFAULT false,
+  -- More than one when devices saved without knowing of each other.
+  times_made integer NOT NULL DEFAULT 1,
   PRIMARY KEY (user_id, clip_id)
 );
 

@@ -32,6 +32,14 @@ describe('the manual’s example', () => {
     expect(await hitsFor('first to greet')).toHaveLength(1);
   });
 
+  it('keeps a rabbi’s true count through an upsert', async () => {
+    await server.query(`
+      INSERT INTO rabbis (id, name, photo_url, clip_count) SELECT id, name, photo_url, 9 FROM rabbis
+      ON CONFLICT (id) DO UPDATE SET clip_count = excluded.clip_count`);
+
+    expect((await phone.get('/rabbis')).body.rabbis).toMatchObject([{ clipCount: 1 }]);
+  });
+
   it('adds a spelling to search', async () => {
     await runExampleUnder('Spellings');
 
@@ -61,6 +69,7 @@ describe('a bad row is refused by name', () => {
   it.each([
     [{ title: ' ' }, 'title_must_have_1_to_200_characters'],
     [{ topics: ['Shabbat '] }, 'topics_must_be_up_to_10_trimmed_names'],
+    [{ topics: [['Shabbat']] }, 'topics_must_be_up_to_10_trimmed_names'],
     [{ status: 'draft' }, 'status_must_be_published_or_withdrawn'],
   ])('for a clip with %j', async (fields, rule) => {
     await expect(addClip(server, fields)).rejects.toThrow(rule);

@@ -18,7 +18,7 @@ export const rabbiPageSchema = z.object({
 export const clipMediaSchema = z.object({ videoUrl: z.string(), thumbnailUrl: z.string() });
 
 /** A clip without its signed URLs, so it may be stored. */
-export const clipFactsSchema = z.object({
+const clipFactsSchema = z.object({
   id: idSchema,
   title: z.string(),
   topics: z.array(z.string()),
@@ -29,7 +29,8 @@ export const clipFactsSchema = z.object({
 
 export const clipSchema = clipFactsSchema.extend(clipMediaSchema.shape);
 
-export const clipLookupReplySchema = z.object({ clips: z.array(clipFactsSchema) });
+export const lookedUpClipSchema = clipFactsSchema.extend({ transcriptHash: z.string() });
+export const clipLookupReplySchema = z.object({ clips: z.array(lookedUpClipSchema) });
 
 export const clipPageSchema = z.object({
   clips: z.array(clipSchema),

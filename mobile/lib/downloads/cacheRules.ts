@@ -1,4 +1,4 @@
-import { clipFactsSchema, idSchema, timestampSchema } from '@keva/core';
+import { idSchema, lookedUpClipSchema, timestampSchema } from '@keva/core';
 import { z } from 'zod';
 
 export const MEGABYTE = 1_000_000;
@@ -18,7 +18,7 @@ export const cachedClipSchema = wantedClipSchema.extend({
   /** The video's, relative to the clips' folder, since iOS moves that folder at every update. */
   filePath: z.string(),
   sizeBytes: z.number(),
-  clip: clipFactsSchema,
+  clip: lookedUpClipSchema.partial({ transcriptHash: true }),
 });
 
 export type WantedClip = z.infer<typeof wantedClipSchema>;

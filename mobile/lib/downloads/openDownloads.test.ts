@@ -35,9 +35,9 @@ it('deletes the files of withdrawn clips, downloaded or recent, at the next sync
   expect(await phone.files.list()).toEqual([]);
 });
 
-it('fetches a transcript that was added after the download', async () => {
+it('fetches a transcript that has changed since the download', async () => {
   const cues = [cueSaying('Start today', 0)];
-  phone.server.publish({ ...clip, hasTranscript: true }, cues);
+  phone.server.publish(clip, cues);
 
   await phone.account.sync.now();
 

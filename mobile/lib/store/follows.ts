@@ -12,9 +12,14 @@ export function useIsFollowing(rabbiId: string): boolean {
 export function useSetFollowing(): (rabbiId: string, shouldFollow: boolean) => void {
   const { store } = useAccount();
   return (rabbiId, shouldFollow) => {
-    const { data, enqueue } = store.getState();
+    const { data, outbox, enqueue } = store.getState();
     const known = data.follows.find((follow) => follow.rabbiId === rabbiId);
-    if (known && !shouldFollow) enqueue({ type: 'unfollow', follow: known });
+    if (known && !shouldFollow) {
+      const undo = outbox.some(
+        ({ change }) => change.type === 'follow' && change.follow.rabbiId === rabbiId,
+      );
+      enqueue({ type: 'unfollow', follow: known, undo });
+    }
     if (!known && shouldFollow) {
       enqueue({ type: 'follow', follow: { rabbiId, createdAt: new Date().toISOString() } });
     }

@@ -29,7 +29,11 @@ export function saveClip(
 export function removeSave(store: LearnerStore, clipId: string): void {
   const state = store.getState();
   const known = findSave(state, clipId);
-  if (known) state.enqueue({ type: 'unsave', save: { clipId, savedAt: known.savedAt } });
+  if (!known) return;
+  const undo = state.outbox.some(
+    ({ change }) => change.type === 'save' && change.save.clipId === clipId,
+  );
+  state.enqueue({ type: 'unsave', save: { clipId, savedAt: known.savedAt }, undo });
 }
 
 export function markOffline(store: LearnerStore, clipId: string, offlineRequested: boolean): void {

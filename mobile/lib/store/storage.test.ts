@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { watchEvent } from '@/testing/samples';
 import format1 from '@/testing/stored/format1.json';
-import { readStored, signedInLearner } from './storage';
+import { readStored, signedInLearner, writeStored } from './storage';
 
 // Each sample is what a release left on a phone. Add one for a new format, and never edit one.
 describe('format 1', () => {
@@ -24,4 +25,10 @@ describe('format 1', () => {
       );
     },
   );
+});
+
+it('refuses to write what Android could not read back', async () => {
+  const outbox = Array(10_000).fill({ change: { type: 'watch', event: watchEvent(60) } });
+
+  await expect(writeStored('learner', { outbox })).rejects.toThrow('too large');
 });

@@ -7,6 +7,9 @@ import { outboxEntrySchema } from '@/lib/sync/changes';
 /** Stamped on every stored value. To change a shape below, raise it and migrate in `read`. */
 const FORMAT = 1;
 
+/** Android would write a larger entry, and then never be able to read it. */
+const ENTRY_LIMIT_BYTES = 2_000_000;
+
 const SIGNED_IN_KEY = 'keva/signedIn';
 
 /** All that Keva stores for a learner, each under a key of its own so that it is written alone. */
@@ -70,7 +73,10 @@ function keyOf(learnerId: string, name: string): string {
 }
 
 function stamp(value: unknown): string {
-  return JSON.stringify({ format: FORMAT, value });
+  const text = JSON.stringify({ format: FORMAT, value });
+  const { length } = new TextEncoder().encode(text);
+  if (length > ENTRY_LIMIT_BYTES) throw new Error('This is too large to store.');
+  return text;
 }
 
 async function read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {

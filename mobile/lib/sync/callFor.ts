@@ -13,7 +13,11 @@ export function callFor(change: Exclude<Change, { type: 'watch' }>, device: Call
     }
     case 'unfollow': {
       const { rabbiId, createdAt } = change.follow;
-      return { method: 'DELETE', path: `/follows/${rabbiId}`, query: { createdAt } };
+      return {
+        method: 'DELETE',
+        path: `/follows/${rabbiId}`,
+        query: { createdAt, undo: `${change.undo}` },
+      };
     }
     case 'save': {
       const { clipId, savedAt } = change.save;
@@ -21,7 +25,11 @@ export function callFor(change: Exclude<Change, { type: 'watch' }>, device: Call
     }
     case 'unsave': {
       const { clipId, savedAt } = change.save;
-      return { method: 'DELETE', path: `/saves/${clipId}`, query: { savedAt } };
+      return {
+        method: 'DELETE',
+        path: `/saves/${clipId}`,
+        query: { savedAt, undo: `${change.undo}` },
+      };
     }
     case 'markOffline': {
       const { clipId, ...body } = change.mark;

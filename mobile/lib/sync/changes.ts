@@ -13,14 +13,17 @@ import {
 } from '@keva/core';
 import { z } from 'zod';
 
+/** The removal takes back this phone's own unsynced act, so it knows of no other phone's. */
+const undoSchema = z.boolean();
+
 /** Everything that a learner can do to their own data. */
 const changeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('watch'), event: watchEventSchema }),
   z.object({ type: z.literal('setGoal'), goalChange: goalChangeSchema }),
   z.object({ type: z.literal('follow'), follow: followSchema }),
-  z.object({ type: z.literal('unfollow'), follow: followSchema }),
+  z.object({ type: z.literal('unfollow'), follow: followSchema, undo: undoSchema }),
   z.object({ type: z.literal('save'), save: saveSchema }),
-  z.object({ type: z.literal('unsave'), save: savingSchema }),
+  z.object({ type: z.literal('unsave'), save: savingSchema, undo: undoSchema }),
   z.object({ type: z.literal('markOffline'), mark: offlineMarkSchema }),
   z.object({ type: z.literal('createCollection'), collection: newCollectionSchema }),
   z.object({ type: z.literal('renameCollection'), collection: renamingSchema }),

@@ -1,11 +1,14 @@
 import type { RequestHandler } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Sql } from '../config/database';
 import type { Parts } from '../config/parts';
 import { believableTimestamp } from '../lib/learnerCalendar';
 import { changeOnce } from '../models/learners';
 
 const TIME_FIELDS = ['createdAt', 'savedAt', 'updatedAt', 'reorderedAt'] as const;
+
+/** For a removal's schema: it takes back what the same device did since it last synced. */
+export const UNDO_FIELD = { undo: z.stringbool().default(false) };
 
 type Times = { [Field in (typeof TIME_FIELDS)[number]]?: string };
 

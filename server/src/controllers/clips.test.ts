@@ -13,6 +13,11 @@ beforeEach(async () => {
 
 const hasTranscript = async () => (await phone.get(`/clips/${clipId}`)).body.hasTranscript;
 
+async function lookUp() {
+  const reply = await phone.post('/clips/lookup', { clipIds: [clipId] }).set('Host', 'keva.test');
+  return reply.body.clips[0];
+}
+
 it('has a transcript once the operator adds cues', async () => {
   await addCues(server, clipId, ['Start today.']);
 
@@ -51,4 +56,19 @@ it('leaves a withdrawn clip out of a lookup', async () => {
   const { body } = await phone.post('/clips/lookup', { clipIds: [withdrawnId, clipId] });
 
   expect(body.clips).toMatchObject([{ id: clipId }]);
+});
+
+it('names the rabbi in a lookup just as in the clip', async () => {
+  const { body } = await phone.get(`/clips/${clipId}`).set('Host', 'keva.test');
+
+  expect((await lookUp()).rabbi).toEqual(body.rabbi);
+});
+
+it('shows in a lookup that a cue was corrected', async () => {
+  await addCues(server, clipId, ['Start tomorrow.']);
+  const before = await lookUp();
+
+  await server.query(`UPDATE transcript_cues SET text = 'Start today.'`);
+
+  expect((await lookUp()).transcriptHash).not.toBe(before.transcriptHash);
 });

@@ -3,7 +3,7 @@ import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Parts } from '../config/parts';
 import { linksFor } from '../lib/links';
-import { findClips, listCues, requireClip } from '../models/clips';
+import { findClips, hashTranscripts, listCues, requireClip } from '../models/clips';
 
 const LOOKUP_LIMIT = 5000;
 
@@ -33,9 +33,16 @@ export function getClipMedia(parts: Parts): RequestHandler {
 }
 
 /** Tells a phone which of the clips that it has cached are still available, and how they are now. */
-export function lookUpClips({ db }: Parts): RequestHandler {
+export function lookUpClips(parts: Parts): RequestHandler {
   return async (request, response) => {
     const { clipIds } = lookupSchema.parse(request.body);
-    response.json({ clips: await findClips(db, clipIds) });
+    const links = linksFor(request, parts);
+    const hashes = await hashTranscripts(parts.db, clipIds);
+    const clips = (await findClips(parts.db, clipIds)).map((clip) => ({
+      ...clip,
+      rabbi: links.rabbi(clip.rabbi),
+      transcriptHash: hashes.get(clip.id) ?? '',
+    }));
+    response.json({ clips });
   };
 }

@@ -139,6 +139,14 @@ describe('paging', () => {
     expect([...first.ids, ...retried.ids].sort()).toEqual(all.sort());
   });
 
+  it('gives a page of repeats in the same order when it is asked for again', async () => {
+    await addClips(server, 8);
+    const first = await page();
+    await page({ cursor: first.nextCursor });
+
+    expect((await page({ cursor: first.nextCursor })).ids).toEqual(first.ids);
+  });
+
   it('ends at once when the catalogue is empty', async () => {
     expect(await page()).toMatchObject({ clips: [], nextCursor: null });
   });

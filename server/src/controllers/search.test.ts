@@ -51,6 +51,10 @@ describe.each(['rabbis', 'topics', 'transcripts'])('searching %s', (tab) => {
     ['emuna', 'emunah'],
     ['“fixed time”', 'A fixed time'],
     ['levy', 'Lévy'],
+    ['G-d', 'Trust in God'],
+    ['god', 'Trust in G-d'],
+    ['Y. Y.', 'Rabbi Y. Y. Amit'],
+    ['Abraham', 'Avraham’s tent'],
   ])('for %s finds %s', async (typed, text) => {
     await publishEverywhere(text);
 

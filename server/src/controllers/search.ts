@@ -13,7 +13,9 @@ const querySchema = z.object({ q: typedTextSchema, tab: z.enum(SEARCH_TABS) });
 export function getSearch(parts: Parts): RequestHandler {
   return async (request, response) => {
     const { q, tab } = querySchema.parse(request.query);
-    const hasWord = wordsOf(q).some((word) => word.length >= SEARCH_MIN_LENGTH);
+    // Initials, such as "Y. Y.", are as good as a word.
+    const words = wordsOf(q.replace(/\. */g, ''));
+    const hasWord = words.some((word) => word.length >= SEARCH_MIN_LENGTH);
     response.json({
       results: hasWord ? await search(parts.db, tab, q, linksFor(request, parts)) : [],
     });

@@ -1,7 +1,7 @@
 import type { TranscriptHit } from '@keva/core';
 
-/** A word with its vowel points, and any apostrophe or gershayim inside it. */
-const WORD = /([\p{L}\p{M}\p{N}]+(?:['"`´‘’“”׳״][\p{L}\p{M}\p{N}]+)*)/gu;
+/** A word with its vowel points, and any apostrophe or gershayim inside it. "G-d" is one too. */
+const WORD = /((?:[Gg]-(?=[Dd]))?[\p{L}\p{M}\p{N}]+(?:['"`´‘’“”׳״][\p{L}\p{M}\p{N}]+)*)/gu;
 
 export function wordsOf(text: string): string[] {
   return text.match(WORD) ?? [];

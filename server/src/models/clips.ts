@@ -58,6 +58,14 @@ export function listCues(db: Sql, clipId: string): Promise<Cue[]> {
     .orderBy(startMs, index);
 }
 
+/** By clip id, for those that have cues. A hash changes when any of its cues does. */
+export async function hashTranscripts(db: Sql, clipIds: string[]): Promise<Map<string, string>> {
+  const { rows } = await db.execute<{ id: string; hash: string }>(sql`
+    SELECT clip_id AS id, md5(string_agg((start_ms, end_ms, text, words)::text, '' ORDER BY index)) AS hash
+    FROM transcript_cues WHERE clip_id = ANY (${sql.param(clipIds)}::uuid[]) GROUP BY clip_id`);
+  return new Map(rows.map(({ id, hash }) => [id, hash]));
+}
+
 export async function requireMediaKeys(
   db: Sql,
   id: string,

@@ -79,8 +79,9 @@ async function drawCandidates(
 }
 
 /**
- * What this scroll has not had comes first, oldest-watched first; then it goes round again. This
- * reads the whole feed, but only once the learner has been through all of it.
+ * What this scroll has not had comes first, oldest-watched first; then it goes round again. A page
+ * that is asked for twice is the same both times. This reads the whole feed, but only once the
+ * learner has been through all of it.
  */
 async function findRepeats(db: Sql, scope: FeedScope, scroll: Scroll): Promise<string[]> {
   const { rows } = await db.execute<{ clipId: string }>(sql`
@@ -90,9 +91,10 @@ async function findRepeats(db: Sql, scope: FeedScope, scroll: Scroll): Promise<s
       ON watched.user_id = ${scroll.userId} AND watched.clip_id = listings.clip_id
     LEFT JOIN served_clips AS served
       ON served.user_id = ${scroll.userId} AND served.scroll_id = ${scroll.id}
-      AND served.clip_id = listings.clip_id AND served.position < ${scroll.served}
+      AND served.clip_id = listings.clip_id
     WHERE listings.key = ANY (array(${keysOf(scope, scroll.userId)}))
-    ORDER BY served.position NULLS FIRST, watched.last_watched_at
+    ORDER BY (served.position >= ${scroll.served}) IS TRUE DESC,
+      served.position NULLS FIRST, watched.last_watched_at
     LIMIT ${FEED_PAGE_SIZE}`);
   return rows.map(({ clipId }) => clipId);
 }

@@ -48,6 +48,15 @@ it('keeps a follow made since the one that is removed', async () => {
   expect(await followedIds()).toEqual([rabbiId]);
 });
 
+it('keeps another device’s earlier follow through a follow and its undo', async () => {
+  await phone.follow(rabbiId, EARLIER);
+  await phone.follow(rabbiId, LATER);
+
+  await unfollow(LATER).query({ undo: true });
+
+  expect(await followedIds()).toEqual([rabbiId]);
+});
+
 it('does not bring a removed follow back when its request is resent', async () => {
   const key = randomUUID();
   await phone.follow(rabbiId, EARLIER).set('Idempotency-Key', key);

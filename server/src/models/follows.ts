@@ -1,5 +1,5 @@
 import type { Follow } from '@keva/core';
-import { and, eq, lt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { FOLLOW_POINTS, rabbiKey } from '../lib/affinity';
 import { addAffinity } from './affinity';
@@ -29,12 +29,27 @@ export async function addFollow(tx: Sql, userId: string, follow: Follow): Promis
   }
   await tx
     .update(follows)
-    .set({ createdAt: follow.createdAt })
-    .where(and(isFollow(userId, follow.rabbiId), lt(follows.createdAt, follow.createdAt)));
+    .set({
+      createdAt: sql`greatest(created_at, ${follow.createdAt})`,
+      timesMade: sql`times_made + 1`,
+    })
+    .where(isFollow(userId, follow.rabbiId));
 }
 
-/** Cancels only the follow that the device knew of: one made since survives. */
-export async function removeFollow(tx: Sql, userId: string, known: Follow): Promise<void> {
+/** Cancels only the follow that the device knew of, as `removeSave` does for a save. */
+export async function removeFollow(
+  tx: Sql,
+  userId: string,
+  known: Follow & { undo: boolean },
+): Promise<void> {
+  if (known.undo) {
+    const shared = await tx
+      .update(follows)
+      .set({ timesMade: sql`times_made - 1` })
+      .where(and(isFollow(userId, known.rabbiId), gt(follows.timesMade, 1)));
+    if (shared.rowCount) return;
+  }
+
   const removed = await tx
     .delete(follows)
     .where(and(isFollow(userId, known.rabbiId), lte(follows.createdAt, known.createdAt)));

@@ -51,6 +51,23 @@ it('keeps a save made since the one that is removed', async () => {
   expect(await savedIds()).toEqual([clipId]);
 });
 
+it('keeps another device’s earlier save through a save and its undo', async () => {
+  await phone.save(clipId, EARLIER);
+  await phone.save(clipId, LATER);
+
+  await phone.unsave(clipId, LATER).query({ undo: true });
+
+  expect(await savedIds()).toEqual([clipId]);
+});
+
+it('removes a save by its undo when no other device made it', async () => {
+  await phone.save(clipId, LATER);
+
+  await phone.unsave(clipId, LATER).query({ undo: true });
+
+  expect(await savedIds()).toEqual([]);
+});
+
 it('reads a time in the future as now', async () => {
   await phone.save(clipId, '2099-01-01T00:00:00Z');
 

@@ -1,5 +1,5 @@
 import { LIMIT_MESSAGES, SAVE_LIMIT, type OfflineMark, type Save, type Saving } from '@keva/core';
-import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { Refusal } from '../lib/refusal';
 import { isInCollectionsOf } from './collections';
@@ -34,14 +34,32 @@ export async function addSave(tx: Sql, userId: string, saving: Saving): Promise<
     .values({ userId, ...saving })
     .onConflictDoUpdate({
       target: [saves.userId, saves.clipId],
-      set: { savedAt: sql`greatest(${saves.savedAt}, excluded.saved_at)` },
+      set: {
+        savedAt: sql`greatest(${saves.savedAt}, excluded.saved_at)`,
+        timesMade: sql`saves.times_made + 1`,
+      },
     });
   const count = await tx.$count(saves, eq(saves.userId, userId));
   if (count > SAVE_LIMIT) throw new Refusal('invalid', LIMIT_MESSAGES.saves);
 }
 
-/** Cancels only the save that the device knew of: one made since survives. */
-export async function removeSave(tx: Sql, userId: string, known: Saving): Promise<void> {
+/**
+ * Cancels only the save that the device knew of, so one made since survives. An undo knew of none but
+ * its own, so it leaves an earlier one too.
+ */
+export async function removeSave(
+  tx: Sql,
+  userId: string,
+  known: Saving & { undo: boolean },
+): Promise<void> {
+  if (known.undo) {
+    const shared = await tx
+      .update(saves)
+      .set({ timesMade: sql`times_made - 1` })
+      .where(and(isSave(userId, known.clipId), gt(saves.timesMade, 1)));
+    if (shared.rowCount) return;
+  }
+
   const removed = await tx
     .delete(saves)
     .where(and(isSave(userId, known.clipId), lte(saves.savedAt, known.savedAt)));

@@ -101,6 +101,7 @@ export const follows = pgTable('follows', {
   userId: uuid().notNull(),
   rabbiId: uuid().notNull(),
   createdAt: timestamp().notNull(),
+  timesMade: integer().notNull().default(1),
 });
 
 export const saves = pgTable('saves', {
@@ -108,6 +109,7 @@ export const saves = pgTable('saves', {
   clipId: uuid().notNull(),
   savedAt: timestamp().notNull(),
   offlineRequested: boolean().notNull().default(false),
+  timesMade: integer().notNull().default(1),
 });
 
 export const collections = pgTable('collections', {

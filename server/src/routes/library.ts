@@ -9,20 +9,21 @@ import {
 } from '@keva/core';
 import { Router } from 'express';
 import type { Parts } from '../config/parts';
-import { makeChange } from '../controllers/change';
+import { makeChange, UNDO_FIELD } from '../controllers/change';
 import { requireLearner } from '../middleware/requireLearner';
 import { addItem, removeItem, reorderItems } from '../models/collectionItems';
 import { addCollection, removeCollection, renameCollection } from '../models/collections';
 import { addSave, markOffline, removeSave } from '../models/saves';
 
 const ITEM = '/collections/:collectionId/clips/:clipId';
+const unsavingSchema = savingSchema.extend(UNDO_FIELD);
 const deletionSchema = collectionSchema.pick({ id: true });
 
 export function libraryRoutes(parts: Parts): Router {
   const signedIn = requireLearner(parts);
   return Router()
     .put('/saves/:clipId', signedIn, makeChange(parts, savingSchema, addSave))
-    .delete('/saves/:clipId', signedIn, makeChange(parts, savingSchema, removeSave))
+    .delete('/saves/:clipId', signedIn, makeChange(parts, unsavingSchema, removeSave))
     .put('/saves/:clipId/offline', signedIn, makeChange(parts, offlineMarkSchema, markOffline))
     .put('/collections/:id', signedIn, makeChange(parts, newCollectionSchema, addCollection))
     .patch('/collections/:id', signedIn, makeChange(parts, renamingSchema, renameCollection))
