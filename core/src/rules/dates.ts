@@ -15,7 +15,7 @@ export function addDays(date: LocalDate, count: number): LocalDate {
 }
 
 /** 0 is Sunday and 6 is Saturday. */
-export function weekdayOf(date: LocalDate): number {
+function weekdayOf(date: LocalDate): number {
   return toCalendar(date).getUTCDay();
 }
 

@@ -7,7 +7,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const MEDIA_URL_LIFETIME_HOURS = 1;
 
 export const VIDEO_FILE = 'video.mp4';
-export const THUMBNAIL_FILE = 'thumbnail';
+const THUMBNAIL_FILE = 'thumbnail';
 
 /** Gives catalogue rows their URLs, on the host that the request was sent to. */
 export interface Links {

@@ -25,6 +25,10 @@ export async function serveFeedPage(
 ): Promise<string[]> {
   if (scroll.served === 0) await forgetOldScrolls(db, scroll.userId);
 
+  // A page whose reply was lost is asked for again, and must be the same page.
+  const servedBefore = await findServedPage(db, scroll);
+  if (servedBefore.length > 0) return servedBefore;
+
   const unseen = mixPage(await drawCandidates(db, scope, scroll, now));
   const page = unseen.length > 0 ? unseen : await findRepeats(db, scope, scroll);
   await markServed(db, scroll, page);
@@ -58,7 +62,7 @@ async function drawCandidates(
       coalesce(extract(epoch FROM drawn.last_watched_at) * 1000, 0)::float AS "lastWatchedMs"
     FROM draw_unseen_clips(
       array(${keys}), ${FEED_PAGE_SIZE}, ${CANDIDATES_PER_SHARE},
-      ${userId}, ${watchedSince}, ${scroll.id}, ${scroll.served}
+      ${userId}, ${watchedSince}, ${scroll.id}
     ) AS drawn`;
 
   const favouriteKeys = sql`
@@ -79,9 +83,8 @@ async function drawCandidates(
 }
 
 /**
- * What this scroll has not had comes first, oldest-watched first; then it goes round again. A page
- * that is asked for twice is the same both times. This reads the whole feed, but only once the
- * learner has been through all of it.
+ * What this scroll has not had comes first, oldest-watched first; then it goes round again. This
+ * reads the whole feed, but only once the learner has been through all of it.
  */
 async function findRepeats(db: Sql, scope: FeedScope, scroll: Scroll): Promise<string[]> {
   const { rows } = await db.execute<{ clipId: string }>(sql`
@@ -93,9 +96,16 @@ async function findRepeats(db: Sql, scope: FeedScope, scroll: Scroll): Promise<s
       ON served.user_id = ${scroll.userId} AND served.scroll_id = ${scroll.id}
       AND served.clip_id = listings.clip_id
     WHERE listings.key = ANY (array(${keysOf(scope, scroll.userId)}))
-    ORDER BY (served.position >= ${scroll.served}) IS TRUE DESC,
-      served.position NULLS FIRST, watched.last_watched_at
+    ORDER BY served.position NULLS FIRST, watched.last_watched_at
     LIMIT ${FEED_PAGE_SIZE}`);
+  return rows.map(({ clipId }) => clipId);
+}
+
+async function findServedPage(db: Sql, scroll: Scroll): Promise<string[]> {
+  const { rows } = await db.execute<{ clipId: string }>(sql`
+    SELECT clip_id AS "clipId" FROM served_clips
+    WHERE user_id = ${scroll.userId} AND scroll_id = ${scroll.id} AND position >= ${scroll.served}
+    ORDER BY position LIMIT ${FEED_PAGE_SIZE}`);
   return rows.map(({ clipId }) => clipId);
 }
 
