@@ -53,6 +53,32 @@ test('the feed goes on from where it was, after another pager has played', async
   expect(after.currentTime).toBeGreaterThanOrEqual(before.currentTime);
 });
 
+test('the feed plays on after Back from one of its topics', async ({ phone }) => {
+  const before = await phone.expectPlaying();
+  await phone
+    .button(/^More on/)
+    .first()
+    .click();
+  await phone.button('Back').waitFor();
+  await phone.expectPlaying();
+
+  await phone.goBack();
+
+  expect((await phone.expectPlaying()).src).toBe(before.src);
+});
+
+test('For You keeps its place through a look at Following', async ({ phone }) => {
+  await phone.swipe();
+  await phone.tap(/^Follow Rabbi/);
+  const before = await phone.expectPlaying();
+  await phone.openTab('Following');
+  await phone.expectPlaying();
+
+  await phone.openTab('For You');
+
+  expect((await phone.expectPlaying()).src).toBe(before.src);
+});
+
 test('time in a rabbi’s clips counts toward the goal', async ({ phone, backend }) => {
   const { id, title } = clipTitled('Enough for today');
   await phone.playFromProfile('Rabbi D. Oren', title);

@@ -1,6 +1,11 @@
 import { AccessibilityInfo, TextInput } from 'react-native';
 
+const WIDEST_PHONE = 430;
+
 const STYLES = `
+  /* In a wider window the app is a column, and the transform keeps its dialogs inside. */
+  html { background: black; }
+  body { max-width: ${WIDEST_PHONE}px; margin: 0 auto !important; transform: scale(1); }
   /* A drag from the handle would otherwise scroll its list. */
   [data-testid='drag-handle'] { touch-action: none !important; }
   /* Fields draw their own focus. */
@@ -10,6 +15,8 @@ const STYLES = `
 /** Makes a browser behave as a phone does, where the app would otherwise trip on the difference. */
 export function mendBrowser(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
+
+  Object.defineProperty(visualViewport, 'width', { get: () => document.body.clientWidth });
 
   // A text field in a sheet asks for the focused input by a name that only phones have.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -31,6 +38,13 @@ function loadVideoAsPhonesDo(): void {
   const { setAttribute } = Element.prototype;
   HTMLVideoElement.prototype.setAttribute = function (name, value) {
     if (this.getAttribute(name) !== value) setAttribute.call(this, name, value);
+  };
+
+  // A video that has left the page reports its pause late, which would stop its player's next one.
+  const { pause } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.pause = function () {
+    if (!this.isConnected) this.onpause = null;
+    pause.call(this);
   };
 
   // A phone's player reports "loading" for each new clip. Here it would keep the last clip's status.

@@ -31,8 +31,9 @@ export class Phone {
     readonly devTools: CDPSession,
     readonly backend: Backend,
   ) {
-    this.pager = page.getByTestId('pager').filter({ visible: true });
-    this.clip = page.getByTestId('current-clip').filter({ visible: true });
+    const inFront = page.locator(':not([aria-hidden=true] *)');
+    this.pager = page.getByTestId('pager').and(inFront);
+    this.clip = page.getByTestId('current-clip').and(inFront);
     this.spokenWord = this.clip.getByTestId('spoken-word');
   }
 

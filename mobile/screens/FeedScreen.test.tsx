@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { CLIP_SEC, soundingUris, videoPlayers } from '@/testing/expoVideo';
 import { noNetwork, refusal } from '@/testing/fakeServer';
-import { launchIntoFeed, pass, press, swipeTo } from '@/testing/launchApp';
+import { launchIntoFeed, layOutPager, pass, press, swipeTo } from '@/testing/launchApp';
 import { setAppState } from '@/testing/phone';
-import { clipNamed } from '@/testing/samples';
+import { clipNamed, RABBI } from '@/testing/samples';
 
 const urlOf = (title) => `https://keva.test/${title}.mp4`;
 const feedRequests = (server) => server.linesSent().filter((line) => line === 'GET /feed');
@@ -119,6 +120,22 @@ it('invites a learner who follows nobody to the rabbis', async () => {
   await press('Following');
 
   expect(screen.getByText('Follow a rabbi to fill this feed')).toBeOnTheScreen();
+});
+
+it('keeps the clip on screen when its rabbi is unfollowed in Following', async () => {
+  const follows = [RABBI.id, randomUUID()].map((rabbiId) => ({
+    rabbiId,
+    createdAt: new Date().toISOString(),
+  }));
+  const server = await launchIntoFeed({ snapshot: { follows } });
+  await press('Following');
+  await layOutPager();
+  await swipeTo(2);
+  server.snapshot.follows = follows.slice(1);
+
+  await press(`Following ${RABBI.name}`);
+
+  expect(soundingUris()).toEqual([urlOf('clip2')]);
 });
 
 it('returns to Welcome when the token is refused', async () => {

@@ -1,7 +1,8 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Feed } from '@/components/domain/feed/Feed';
 import { FeedTabs, type FeedTab } from '@/components/domain/feed/FeedTabs';
@@ -11,15 +12,42 @@ import { RecapOffer } from '@/components/domain/seder/RecapOffer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useLearner } from '@/lib/account';
+import { palettes } from '@/lib/theme';
+
+// A navigator, so that each feed keeps its place and only the one in view has the players.
+const Feeds = createBottomTabNavigator<Record<FeedTab, undefined>>();
 
 export function FeedScreen(): ReactNode {
-  const navigation = useNavigation();
-  const [tab, setTab] = useState<FeedTab>('foryou');
+  return (
+    <Feeds.Navigator
+      tabBar={() => null}
+      screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+      layout={({ state, navigation, children }) => {
+        const tabs = (
+          <FeedTabs
+            chosen={state.routeNames[state.index]}
+            onChoose={(tab) => navigation.navigate(tab)}
+          />
+        );
+        return (
+          <Stage inTabs header={<Header tabs={tabs} />}>
+            {children}
+          </Stage>
+        );
+      }}
+    >
+      <Feeds.Screen name="foryou" component={ForYouFeed} options={{ title: 'For You' }} />
+      <Feeds.Screen name="following" component={FollowingFeed} options={{ title: 'Following' }} />
+    </Feeds.Navigator>
+  );
+}
 
-  const header = (
+function Header({ tabs }: { tabs: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  return (
     <View style={styles.bar}>
       <GoalPill />
-      <FeedTabs chosen={tab} onChoose={setTab} />
+      {tabs}
       <RoundButton
         bare
         label="Search"
@@ -28,26 +56,16 @@ export function FeedScreen(): ReactNode {
       />
     </View>
   );
+}
 
-  return (
-    <Stage inTabs header={header}>
-      {tab === 'foryou' ? (
-        <Feed scope={{ mode: 'foryou' }} offer={<RecapOffer />} />
-      ) : (
-        <FollowingFeed />
-      )}
-    </Stage>
-  );
+function ForYouFeed(): ReactNode {
+  return <Feed scope={{ mode: 'foryou' }} offer={<RecapOffer />} />;
 }
 
 function FollowingFeed(): ReactNode {
   const navigation = useNavigation();
   const followsAnyone = useLearner((state) => state.data.follows.length > 0);
-  // The server builds this feed from the follows that it has, so it starts again when they change.
-  const syncedFollows = useLearner(({ synced }) =>
-    synced?.snapshot.follows.map(({ rabbiId }) => rabbiId).join(),
-  );
-  if (followsAnyone) return <Feed key={syncedFollows} scope={{ mode: 'following' }} />;
+  if (followsAnyone) return <Feed scope={{ mode: 'following' }} />;
 
   return (
     <EmptyState
@@ -59,5 +77,6 @@ function FollowingFeed(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scene: { backgroundColor: palettes.dark.page },
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

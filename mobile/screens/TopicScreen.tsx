@@ -8,7 +8,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
   const { topic } = route.params;
   return (
     <Stage header={<PagerHeader title={topic} />}>
-      <Feed key={topic} scope={{ mode: 'topic', topic }} />
+      <Feed scope={{ mode: 'topic', topic }} />
     </Stage>
   );
 }

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.md,
   },
-  words: { flex: 1, alignItems: 'flex-start' },
+  words: { flex: 1 },
 });

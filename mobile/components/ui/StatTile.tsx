@@ -29,6 +29,9 @@ export function StatTile({ value, caption, icon: Glyph, gold, action }: Props): 
           variant="heading"
           color={gold ? 'goldInk' : 'brandInk'}
           maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.figure}
         >
           {value}
         </Text>
@@ -64,5 +67,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     borderTopWidth: 3,
   },
+  figure: { flexShrink: 1 },
   value: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -96,8 +96,12 @@ export class Downloader {
       if (this.hasRoomFor(next, 0)) await this.fetchIntoCache(clipId, signal);
       this.dropWant(clipId);
     } catch (error) {
-      if (isRefusal(error, 'not_found')) this.dropWant(clipId);
-      else if (!signal.aborted) this.failedIds.add(clipId);
+      if (isRefusal(error, 'not_found')) {
+        if (isDownload(next)) showToast(error.message);
+        this.dropWant(clipId);
+      } else if (!signal.aborted) {
+        this.failedIds.add(clipId);
+      }
     }
 
     // Once stopped, the folder may be the next account's.

@@ -1,8 +1,9 @@
 import type { Clip } from '@keva/core';
 
-/** The point at which a feed last went offline or came back. */
+/** The point at which a feed last went offline, came back or began a new edition. */
 export interface Splice {
   isOffline: boolean;
+  edition: string;
   /** The clips up to the one that was on screen. They stay, so that it plays on undisturbed. */
   passed: Clip[];
   /** The clips that were on the phone at that point. */

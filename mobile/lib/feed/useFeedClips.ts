@@ -1,10 +1,12 @@
 import type { Clip, ClipFacts } from '@keva/core';
-import { useEffect, useMemo, useState } from 'react';
-import { useAccount, type Account } from '@/lib/account';
+import { useMemo, useState } from 'react';
+import { useAccount, useLearner, type Account } from '@/lib/account';
 import { useIsOnline } from '@/lib/connection';
 import { isDownload, type CachedClip } from '@/lib/downloads/cacheRules';
+import { useHasLasted } from '@/lib/hooks/useHasLasted';
 import { useFeed, type FeedScope } from '@/lib/queries/feed';
 import type { Paged } from '@/lib/queries/paged';
+import type { LearnerState } from '@/lib/store/learnerStore';
 import { clipsAround, type Splice } from './splice';
 
 /** How long the first page may take before the clips on the phone play in its place. */
@@ -13,39 +15,43 @@ const PATIENCE_MS = 1000;
 interface FeedClips {
   clips: Clip[];
   isOffline: boolean;
+  isAtEnd: boolean;
   live: Paged<Clip>;
   reportIndex(index: number): void;
 }
 
-/** A feed that goes over to the clips on the phone when the server is out of reach, and back. */
+/**
+ * A feed that goes over to the clips on the phone when the server is out of reach, and back. That, or
+ * a change in who is followed, replaces only the clips after the one on screen.
+ */
 export function useFeedClips(scope: FeedScope): FeedClips {
   const account = useAccount();
-  const live = useFeed(scope);
+  const edition = useLearner((state) => editionOf(scope, state));
+  const live = useFeed(scope, edition);
   const isOnline = useIsOnline();
-  const hasWaited = useHasWaited(PATIENCE_MS);
-  const isOffline = !isOnline || (!live.data && hasWaited);
+  const isOverdue = useHasLasted(!live.data, PATIENCE_MS);
+  const isOffline = !isOnline || isOverdue;
 
-  const [index, reportIndex] = useState(0);
-  const [splice, setSplice] = useState<Splice>({ isOffline: false, passed: [], cached: [] });
-  const clips = useMemo(() => clipsAround(splice, live.data ?? []), [splice, live.data]);
-  if (splice.isOffline !== isOffline) {
-    setSplice({
-      isOffline,
-      passed: clips.slice(0, index + 1),
-      cached: cachedClipsIn(scope, account),
-    });
+  const [passed, setPassed] = useState<Clip[]>([]);
+  const [splice, setSplice] = useState<Splice>({ isOffline: false, edition, passed, cached: [] });
+  if (splice.isOffline !== isOffline || splice.edition !== edition) {
+    setSplice({ isOffline, edition, passed, cached: cachedClipsIn(scope, account) });
   }
 
-  return { clips, isOffline, live, reportIndex };
+  const clips = useMemo(() => clipsAround(splice, live.data ?? []), [splice, live.data]);
+  return {
+    clips,
+    isOffline,
+    isAtEnd: passed.length === clips.length,
+    live,
+    reportIndex: (index) => setPassed(clips.slice(0, index + 1)),
+  };
 }
 
-function useHasWaited(delayMs: number): boolean {
-  const [hasWaited, setHasWaited] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasWaited(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasWaited;
+/** The server builds Following from the follows that it has. */
+function editionOf({ mode }: FeedScope, { synced }: LearnerState): string {
+  if (mode !== 'following' || !synced) return '';
+  return synced.snapshot.follows.map(({ rabbiId }) => rabbiId).join();
 }
 
 function cachedClipsIn(scope: FeedScope, { cache, store }: Account): Clip[] {

@@ -6,9 +6,13 @@ import { useQuietRetries } from './useQuietRetries';
 
 export type FeedScope = { mode: 'foryou' | 'following' } | { mode: 'topic'; topic: string };
 
-/** Each pager scrolls a feed of its own. */
-export function useFeed(scope: FeedScope): Paged<Clip> {
-  const feed = usePaged(['feed', scope, useId()], { path: '/feed', query: scope }, CLIP_PAGES);
+/** Each pager scrolls a feed of its own, and starts a new one when `edition` changes. */
+export function useFeed(scope: FeedScope, edition: string): Paged<Clip> {
+  const feed = usePaged(
+    ['feed', scope, edition, useId()],
+    { path: '/feed', query: scope },
+    CLIP_PAGES,
+  );
   useQuietRetries(feed);
   return feed;
 }

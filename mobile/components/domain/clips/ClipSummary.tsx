@@ -49,5 +49,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.inset,
   },
-  words: { flex: 1, alignItems: 'flex-start' },
+  words: { flex: 1 },
 }));

@@ -31,7 +31,7 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
       )}
       {opened === 'delete' && (
         <Confirmation
-          title={`Delete “${collection.name}”?`}
+          title="Delete this collection?"
           message="Its clips stay in My Torah."
           confirmLabel="Delete"
           onConfirm={() => deleteCollection(store, collection.id)}

@@ -1,5 +1,5 @@
 import type { Clip } from '@keva/core';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFollowToggle } from '@/components/domain/rabbis/useFollowToggle';
@@ -70,7 +70,7 @@ export function ClipDetails({
               tone="glass"
               text={topic}
               label={`More on ${topic}`}
-              onPress={() => navigation.navigate('Topic', { topic })}
+              onPress={() => navigation.dispatch(StackActions.push('Topic', { topic }))}
             />
           ))}
         </ScrollView>

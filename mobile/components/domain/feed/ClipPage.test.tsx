@@ -3,11 +3,14 @@ import { haptics } from '@/lib/haptics';
 import { soundingUris, videoPlayers } from '@/testing/expoVideo';
 import { hang } from '@/testing/fakeServer';
 import { launchIntoFeed, pass, press } from '@/testing/launchApp';
+import { setConnected } from '@/testing/phone';
+import { numberedClips, saveOf } from '@/testing/samples';
 
+const CLIPS = numberedClips(10);
 let server;
 
 beforeEach(async () => {
-  server = await launchIntoFeed();
+  server = await launchIntoFeed({ clips: CLIPS });
 });
 
 async function tap(times) {
@@ -44,6 +47,16 @@ it('saves a clip that is marked for offline', async () => {
     expect.stringMatching(/^PUT \/saves\/[^/]+$/),
     expect.stringMatching(/\/offline$/),
   ]);
+});
+
+it('stops a saved clip once a sync says that it was withdrawn', async () => {
+  server.snapshot.saves = [saveOf(CLIPS[0], { clip: null })];
+
+  setConnected(true);
+  await pass(1);
+
+  expect(soundingUris()).toEqual([]);
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
 it('shows as paused when the system stops it for a call', async () => {

@@ -1,12 +1,14 @@
+import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { TapSurface, type Point } from '@/components/ui/TapSurface';
-import { useAccount } from '@/lib/account';
+import { useAccount, useLearner } from '@/lib/account';
 import { haptics } from '@/lib/haptics';
 import type { ClipPlayer } from '@/lib/playback/ClipPlayer';
 import { usePlayerState } from '@/lib/playback/usePlayerState';
 import { useShowing, type PagerClip } from '@/lib/playback/useShowing';
-import { saveClip } from '@/lib/store/saves';
+import { findSave, saveClip } from '@/lib/store/saves';
 import { ClipOverlay } from './ClipOverlay';
 import { ClipPicture } from './ClipPicture';
 import { Heart } from './Heart';
@@ -24,6 +26,17 @@ interface Props {
 }
 
 export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
+  const isWithdrawn = useLearner((state) => findSave(state, props.clip.id)?.clip === null);
+  if (!isWithdrawn) return <PlayablePage {...props} />;
+
+  return (
+    <View aria-hidden={!props.isCurrent} style={{ height: props.height }}>
+      <EmptyState icon={IconVideoOff} title="No longer available" />
+    </View>
+  );
+});
+
+function PlayablePage(props: Props): ReactNode {
   const { clip, isLast, height, player, isCurrent, canPlay } = props;
   const { showing, isPaused } = useShowing(clip, player, { isCurrent, canPlay });
   const phase = usePlayerState(player, (state) => state.phase);
@@ -64,7 +77,7 @@ export const ClipPage = memo(function ClipPage(props: Props): ReactNode {
       {heart.count > 0 && <Heart key={heart.count} x={heart.x} y={heart.y} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   page: { overflow: 'hidden' },

@@ -20,13 +20,13 @@ interface Props {
 
 /** An endless feed. */
 export function Feed({ scope, offer }: Props): ReactNode {
-  const { clips, isOffline, live, reportIndex } = useFeedClips(scope);
+  const { clips, isOffline, isAtEnd, live, reportIndex } = useFeedClips(scope);
   const refetch = (): unknown => live.refetch();
 
   if (clips.length > 0) {
     return (
       <>
-        <UnderHeader>{isOffline ? <OfflineBanner /> : offer}</UnderHeader>
+        <UnderHeader>{isOffline ? <OfflineBanner isAtEnd={isAtEnd} /> : offer}</UnderHeader>
         <Pager
           clips={clips}
           onIndexChange={reportIndex}

@@ -12,7 +12,7 @@ const TABS = [
 export type FeedTab = (typeof TABS)[number]['mode'];
 
 interface Props {
-  chosen: FeedTab;
+  chosen: FeedTab | undefined;
   onChoose: (tab: FeedTab) => void;
 }
 

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useHasLasted } from '@/lib/hooks/useHasLasted';
 import { useIsScreenReaderOn } from '@/lib/hooks/useIsScreenReaderOn';
 
 const FADE_AFTER_MS = 4000;
@@ -12,17 +13,8 @@ export interface FadingControls {
 /** The controls fade while a clip plays, and never while a screen reader is on. */
 export function useFadingControls(isPlaying: boolean): FadingControls {
   const mayFade = !useIsScreenReaderOn() && isPlaying;
-  const [hasTimedOut, setHasTimedOut] = useState(false);
   const [wakeCount, setWakeCount] = useState(0);
-
-  useEffect(() => {
-    if (!mayFade) return;
-    const timer = setTimeout(() => setHasTimedOut(true), FADE_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasTimedOut(false);
-    };
-  }, [mayFade, wakeCount]);
+  const hasTimedOut = useHasLasted(mayFade, FADE_AFTER_MS, wakeCount);
 
   return { areShown: !hasTimedOut, wake: () => setWakeCount((count) => count + 1) };
 }

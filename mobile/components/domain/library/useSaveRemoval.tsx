@@ -13,13 +13,16 @@ interface SaveRemoval {
 }
 
 export function useSaveRemoval(clipId: string, onRemoved?: () => void): SaveRemoval {
-  const { store } = useAccount();
+  const { store, cache } = useAccount();
   const [collectionsAtStake, setCollectionsAtStake] = useState(0);
 
   function remove(): void {
     setCollectionsAtStake(0);
+    const wasDownloaded = cache.find(clipId)?.reason === 'offline';
     removeSave(store, clipId);
-    showToast('Removed from My Torah.');
+    showToast(
+      wasDownloaded ? 'Removed from My Torah, with its download.' : 'Removed from My Torah.',
+    );
     onRemoved?.();
   }
 

@@ -22,7 +22,7 @@ export function StreakTiles({ progress }: { progress: Progress }): ReactNode {
       />
       <StatTile value={`${progress.streak.longest}`} caption="Longest" />
       <StatTile
-        value={shmita ? 'Used' : 'Free'}
+        value={shmita ? 'Used' : 'Unused'}
         caption={shmita ? `Shmita · ${nameDate(shmita.localDate, 'shortWeekday')}` : 'Shmita'}
         action={{ label: 'How the streak works', onPress: () => setIsExplaining(true) }}
       />
