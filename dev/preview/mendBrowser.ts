@@ -8,6 +8,8 @@ const STYLES = `
   body { max-width: ${WIDEST_PHONE}px; margin: 0 auto !important; transform: scale(1); }
   /* A drag from the handle would otherwise scroll its list. */
   [data-testid='drag-handle'] { touch-action: none !important; }
+  /* A double-click would otherwise select the picture. */
+  #root { user-select: none; }
   /* Fields draw their own focus. */
   input { outline: none; }
 `;
@@ -16,7 +18,9 @@ const STYLES = `
 export function mendBrowser(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
 
+  // The app takes the column for the whole screen.
   Object.defineProperty(visualViewport, 'width', { get: () => document.body.clientWidth });
+  visualViewport?.dispatchEvent(new Event('resize'));
 
   // A text field in a sheet asks for the focused input by a name that only phones have.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });

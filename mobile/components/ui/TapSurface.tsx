@@ -10,7 +10,6 @@ export interface Point {
 
 interface Props {
   onTap: () => void;
-  /** Gets the point on the screen. */
   onDoubleTap: (point: Point) => void;
 }
 
@@ -20,6 +19,7 @@ interface Props {
  */
 export function TapSurface({ onTap, onDoubleTap }: Props): ReactNode {
   const firstTap = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const point = useRef<Point>({ x: 0, y: 0 });
 
   function forgetFirstTap(): void {
     clearTimeout(firstTap.current);
@@ -27,10 +27,14 @@ export function TapSurface({ onTap, onDoubleTap }: Props): ReactNode {
   }
   useEffect(() => forgetFirstTap, []);
 
-  function press({ nativeEvent }: GestureResponderEvent): void {
+  function notePoint({ nativeEvent }: GestureResponderEvent): void {
+    point.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+  }
+
+  function press(): void {
     if (firstTap.current) {
       forgetFirstTap();
-      onDoubleTap({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+      onDoubleTap(point.current);
       return;
     }
     firstTap.current = setTimeout(() => {
@@ -45,6 +49,7 @@ export function TapSurface({ onTap, onDoubleTap }: Props): ReactNode {
       aria-hidden
       tabIndex={-1}
       android_disableSound
+      onPressIn={notePoint}
       onPress={press}
       style={StyleSheet.absoluteFill}
     />

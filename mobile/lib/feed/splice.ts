@@ -2,7 +2,7 @@ import type { Clip } from '@keva/core';
 
 /** The point at which a feed last went offline, came back or began a new edition. */
 export interface Splice {
-  isOffline: boolean;
+  isFromCache: boolean;
   edition: string;
   /** The clips up to the one that was on screen. They stay, so that it plays on undisturbed. */
   passed: Clip[];
@@ -11,9 +11,9 @@ export interface Splice {
 }
 
 /** What was passed, and then the cached clips or the live ones. */
-export function clipsAround({ isOffline, passed, cached }: Splice, live: Clip[]): Clip[] {
+export function clipsAround({ isFromCache, passed, cached }: Splice, live: Clip[]): Clip[] {
   const lastId = passed.at(-1)?.id;
-  if (isOffline) return [...passed, ...cached.filter(({ id }) => id !== lastId)];
+  if (isFromCache) return [...passed, ...cached.filter(({ id }) => id !== lastId)];
 
   // By identity and not by id, since a feed that has run out of unseen clips repeats them.
   const shown = new Set(passed);

@@ -14,7 +14,7 @@ const PATIENCE_MS = 1000;
 
 interface FeedClips {
   clips: Clip[];
-  isOffline: boolean;
+  isFromCache: boolean;
   isAtEnd: boolean;
   live: Paged<Clip>;
   reportIndex(index: number): void;
@@ -30,18 +30,18 @@ export function useFeedClips(scope: FeedScope): FeedClips {
   const live = useFeed(scope, edition);
   const isOnline = useIsOnline();
   const isOverdue = useHasLasted(!live.data, PATIENCE_MS);
-  const isOffline = !isOnline || isOverdue;
+  const isFromCache = !isOnline || isOverdue;
 
   const [passed, setPassed] = useState<Clip[]>([]);
-  const [splice, setSplice] = useState<Splice>({ isOffline: false, edition, passed, cached: [] });
-  if (splice.isOffline !== isOffline || splice.edition !== edition) {
-    setSplice({ isOffline, edition, passed, cached: cachedClipsIn(scope, account) });
+  const [splice, setSplice] = useState<Splice>({ isFromCache: false, edition, passed, cached: [] });
+  if (splice.isFromCache !== isFromCache || splice.edition !== edition) {
+    setSplice({ isFromCache, edition, passed, cached: cachedClipsIn(scope, account) });
   }
 
   const clips = useMemo(() => clipsAround(splice, live.data ?? []), [splice, live.data]);
   return {
     clips,
-    isOffline,
+    isFromCache,
     isAtEnd: passed.length === clips.length,
     live,
     reportIndex: (index) => setPassed(clips.slice(0, index + 1)),

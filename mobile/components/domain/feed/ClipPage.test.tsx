@@ -15,8 +15,7 @@ beforeEach(async () => {
 
 async function tap(times) {
   const [surface] = screen.getAllByTestId('tap-surface', { includeHiddenElements: true });
-  for (let count = 0; count < times; count += 1)
-    fireEvent.press(surface, { nativeEvent: { pageX: 100, pageY: 300 } });
+  for (let count = 0; count < times; count += 1) fireEvent.press(surface);
   await pass(0.5);
 }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Refused } from '@/lib/api';
+import { useIsOnline } from '@/lib/connection';
 import { useFeedClips } from '@/lib/feed/useFeedClips';
 import type { FeedScope } from '@/lib/queries/feed';
 import { loadMore } from '@/lib/queries/paged';
@@ -20,28 +21,29 @@ interface Props {
 
 /** An endless feed. */
 export function Feed({ scope, offer }: Props): ReactNode {
-  const { clips, isOffline, isAtEnd, live, reportIndex } = useFeedClips(scope);
+  const { clips, isFromCache, isAtEnd, live, reportIndex } = useFeedClips(scope);
+  const isOnline = useIsOnline();
   const refetch = (): unknown => live.refetch();
 
   if (clips.length > 0) {
     return (
       <>
-        <UnderHeader>{isOffline ? <OfflineBanner isAtEnd={isAtEnd} /> : offer}</UnderHeader>
+        <UnderHeader>{isFromCache ? <OfflineBanner isAtEnd={isAtEnd} /> : offer}</UnderHeader>
         <Pager
           clips={clips}
           onIndexChange={reportIndex}
-          onRunningLow={isOffline ? undefined : () => loadMore(live)}
+          onRunningLow={isFromCache ? undefined : () => loadMore(live)}
         />
       </>
     );
   }
   if (live.error instanceof Refused) return <LoadFailure query={live} />;
-  if (isOffline) {
+  if (isFromCache) {
     return (
       <EmptyState
         icon={IconWifiOff}
-        title="Nothing here to play offline"
-        detail="Keva keeps trying to connect. Clips that you watch or download are kept for next time."
+        title={isOnline ? 'Still connecting' : 'Nothing here to play offline'}
+        detail="None of this feed’s clips are on this phone yet. Keva will keep trying."
         action={{ label: 'Try again', onPress: refetch }}
       />
     );

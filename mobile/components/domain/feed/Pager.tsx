@@ -53,6 +53,10 @@ export function Pager({ clips, initialIndex = 0, onIndexChange, onRunningLow }: 
     list.current?.scrollToIndex({ index: wanted, animated: false });
   }
 
+  // The pages change height when a screen reader's controls come or go.
+  const keepPlace = useEffectEvent(() => goTo(index));
+  useEffect(() => keepPlace(), [height]);
+
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > 0) setHeight(layout.height);
   }
