@@ -105,7 +105,8 @@ export class Phone {
 
   /** Swipes up, and waits for the next page to settle. */
   async swipe() {
-    const pageNumber = () => this.pager.evaluate((list) => list.scrollTop / list.clientHeight);
+    const pager = await this.pager.evaluateHandle((list) => list);
+    const pageNumber = () => pager.evaluate((list) => list.scrollTop / list.clientHeight);
     const before = await pageNumber();
     await this.drag({ x: ON_VIDEO.x, y: 560 }, -500);
     await expect.poll(pageNumber, { intervals: [30] }).toBeCloseTo(before + 1);
