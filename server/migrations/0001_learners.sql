@@ -42,8 +42,8 @@ CREATE TABLE follows (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   rabbi_id uuid NOT NULL REFERENCES rabbis,
   created_at timestamptz NOT NULL,
-  -- More than one when devices followed without knowing of each other.
-  times_made integer NOT NULL DEFAULT 1,
+  -- What an undo goes back to, when two devices followed without knowing of each other.
+  previous_created_at timestamptz,
   PRIMARY KEY (user_id, rabbi_id)
 );
 

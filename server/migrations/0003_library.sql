@@ -5,8 +5,8 @@ CREATE TABLE saves (
   clip_id uuid NOT NULL REFERENCES clips,
   saved_at timestamptz NOT NULL,
   offline_requested boolean NOT NULL DEFAULT false,
-  -- More than one when devices saved without knowing of each other.
-  times_made integer NOT NULL DEFAULT 1,
+  -- What an undo goes back to, when two devices saved without knowing of each other.
+  previous_saved_at timestamptz,
   PRIMARY KEY (user_id, clip_id)
 );
 

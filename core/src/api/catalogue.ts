@@ -47,6 +47,8 @@ export const cueSchema = timingSchema.extend({
 
 export const transcriptSchema = z.object({ cues: z.array(cueSchema) });
 
+export type FeedScope = { mode: 'foryou' | 'following' } | { mode: 'topic'; topic: string };
+
 export type Cue = z.infer<typeof cueSchema>;
 export type RabbiSummary = z.infer<typeof rabbiSummarySchema>;
 export type Rabbi = z.infer<typeof rabbiSchema>;

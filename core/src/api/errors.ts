@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   unauthorized: 401,
   forbidden: 403,
   not_found: 404,
+  unknown_path: 404,
   too_large: 413,
   bad_range: 416,
   code_locked: 429,

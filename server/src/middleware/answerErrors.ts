@@ -10,8 +10,9 @@ export const BODY_LIMIT = '1 MB';
 /** How Express, its body parser and its file sender report a request that they cannot serve. */
 const requestErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
+/** Not `not_found`, on which an app that is newer than its server would drop its change. */
 export function refuseUnknownPath(): never {
-  throw new Refusal('not_found', 'There is nothing at this address.');
+  throw new Refusal('unknown_path', 'There is nothing at this address.');
 }
 
 /** Turns every error into the API's one error shape. */

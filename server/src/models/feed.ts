@@ -1,3 +1,4 @@
+import type { FeedScope } from '@keva/core';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { topicKey } from '../lib/affinity';
@@ -6,8 +7,6 @@ import { FEED_PAGE_SIZE, mixPage, type Candidate, type Share } from '../lib/feed
 const RECENTLY_WATCHED_MS = 14 * 24 * 60 * 60 * 1000;
 /** A page's worth from each of four rabbis or topics, or fewer from more of them. */
 const CANDIDATES_PER_SHARE = 4 * FEED_PAGE_SIZE;
-
-export type FeedScope = { mode: 'foryou' | 'following' } | { mode: 'topic'; topic: string };
 
 /** One learner's run through a feed. `served` clips have been given to it so far. */
 export interface Scroll {

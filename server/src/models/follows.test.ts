@@ -54,7 +54,7 @@ it('keeps another device’s earlier follow through a follow and its undo', asyn
 
   await unfollow(LATER).query({ undo: true });
 
-  expect(await followedIds()).toEqual([rabbiId]);
+  expect((await phone.sync()).follows).toEqual([{ rabbiId, createdAt: EARLIER }]);
 });
 
 it('does not bring a removed follow back when its request is resent', async () => {

@@ -1,5 +1,5 @@
 import type { Follow } from '@keva/core';
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { FOLLOW_POINTS, rabbiKey } from '../lib/affinity';
 import { addAffinity } from './affinity';
@@ -31,7 +31,7 @@ export async function addFollow(tx: Sql, userId: string, follow: Follow): Promis
     .update(follows)
     .set({
       createdAt: sql`greatest(created_at, ${follow.createdAt})`,
-      timesMade: sql`times_made + 1`,
+      previousCreatedAt: follows.createdAt,
     })
     .where(isFollow(userId, follow.rabbiId));
 }
@@ -45,8 +45,8 @@ export async function removeFollow(
   if (known.undo) {
     const shared = await tx
       .update(follows)
-      .set({ timesMade: sql`times_made - 1` })
-      .where(and(isFollow(userId, known.rabbiId), gt(follows.timesMade, 1)));
+      .set({ createdAt: follows.previousCreatedAt, previousCreatedAt: null })
+      .where(and(isFollow(userId, known.rabbiId), isNotNull(follows.previousCreatedAt)));
     if (shared.rowCount) return;
   }
 

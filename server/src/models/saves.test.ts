@@ -57,7 +57,7 @@ it('keeps another device’s earlier save through a save and its undo', async ()
 
   await phone.unsave(clipId, LATER).query({ undo: true });
 
-  expect(await savedIds()).toEqual([clipId]);
+  expect(await saves()).toMatchObject([{ clipId, savedAt: EARLIER }]);
 });
 
 it('removes a save by its undo when no other device made it', async () => {

@@ -1,5 +1,5 @@
 import { LIMIT_MESSAGES, SAVE_LIMIT, type OfflineMark, type Save, type Saving } from '@keva/core';
-import { and, desc, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../config/database';
 import { Refusal } from '../lib/refusal';
 import { isInCollectionsOf } from './collections';
@@ -36,7 +36,7 @@ export async function addSave(tx: Sql, userId: string, saving: Saving): Promise<
       target: [saves.userId, saves.clipId],
       set: {
         savedAt: sql`greatest(${saves.savedAt}, excluded.saved_at)`,
-        timesMade: sql`saves.times_made + 1`,
+        previousSavedAt: saves.savedAt,
       },
     });
   const count = await tx.$count(saves, eq(saves.userId, userId));
@@ -55,8 +55,8 @@ export async function removeSave(
   if (known.undo) {
     const shared = await tx
       .update(saves)
-      .set({ timesMade: sql`times_made - 1` })
-      .where(and(isSave(userId, known.clipId), gt(saves.timesMade, 1)));
+      .set({ savedAt: saves.previousSavedAt, previousSavedAt: null })
+      .where(and(isSave(userId, known.clipId), isNotNull(saves.previousSavedAt)));
     if (shared.rowCount) return;
   }
 

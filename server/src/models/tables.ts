@@ -101,7 +101,7 @@ export const follows = pgTable('follows', {
   userId: uuid().notNull(),
   rabbiId: uuid().notNull(),
   createdAt: timestamp().notNull(),
-  timesMade: integer().notNull().default(1),
+  previousCreatedAt: timestamp(),
 });
 
 export const saves = pgTable('saves', {
@@ -109,7 +109,7 @@ export const saves = pgTable('saves', {
   clipId: uuid().notNull(),
   savedAt: timestamp().notNull(),
   offlineRequested: boolean().notNull().default(false),
-  timesMade: integer().notNull().default(1),
+  previousSavedAt: timestamp(),
 });
 
 export const collections = pgTable('collections', {
