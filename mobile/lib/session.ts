@@ -16,10 +16,12 @@ interface SessionState {
 /** Who is signed in on this phone. */
 export class Session {
   readonly store = createStore<SessionState>(() => ({ status: 'opening', account: null }));
+  private isClosed = false;
 
   constructor(private readonly services: Services) {}
 
   async restore(): Promise<void> {
+    this.isClosed = false;
     try {
       const learnerId = await signedInLearner.read();
       // iOS keeps the token through an uninstall, so one with no stored learner is left unused.
@@ -55,12 +57,14 @@ export class Session {
 
   /** Android can mount the app anew in the same process, and two accounts must never run at once. */
   close(): void {
+    this.isClosed = true;
     this.store.getState().account?.close();
   }
 
   private async open(reply: SignInReply): Promise<void> {
     const account = await openAccount(this.services, reply, () => void this.expire(account));
-    this.store.setState({ account });
+    if (this.isClosed) account.close();
+    else this.store.setState({ account });
   }
 
   /** The learner's unsent changes stay under their id, and go up when they sign in again. */

@@ -8,6 +8,7 @@ import { Intro } from '@/components/layout/Intro';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
+import { messageOf } from '@/lib/api';
 import { useTask } from '@/lib/hooks/useTask';
 import { useSignIn } from '@/lib/queries/signIn';
 import type { ScreenProps } from '@/navigation/routes';
@@ -40,7 +41,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-      <ErrorLine message={sending.error?.message} />
+      <ErrorLine message={messageOf(sending.error)} />
       <Button
         label={sending.error ? 'Try again' : 'Send code'}
         busy={sending.isRunning}

@@ -103,6 +103,26 @@ describe('the time that counts', () => {
     expect(screen.getByText('2/10')).toBeOnTheScreen();
   });
 
+  it('gains nothing when a finished clip comes back from behind another pager', async () => {
+    await launchIntoFeed();
+    await pass(CLIP_SEC);
+    await press('More on Habits');
+    await layOutPager();
+
+    await press('Back');
+
+    expect(screen.getByLabelText('Paused')).toBeOnTheScreen();
+  });
+
+  it('has no skip for a clip that never got to play', async () => {
+    const server = await launchIntoFeed({ clips: [clipNamed('hangs'), clipNamed('second')] });
+
+    await swipeTo(1);
+    await pass(30);
+
+    expect(server.events()).toEqual([]);
+  });
+
   it('marks a quick swipe as a skip', async () => {
     const server = await launchIntoFeed();
     await pass(2);

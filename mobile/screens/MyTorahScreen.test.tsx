@@ -42,6 +42,7 @@ describe('a save', () => {
     await press('Remove from My Torah');
 
     expect(screen.getByText('This also takes the clip out of 1 collection.')).toBeOnTheScreen();
+    expect(screen.getByText(/^2 clips/, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('can still be removed when its clip is no longer available', async () => {

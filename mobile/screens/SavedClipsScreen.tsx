@@ -1,6 +1,6 @@
-import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import type { Clip } from '@keva/core';
-import type { ReactNode } from 'react';
+import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
+import { useEffect, type ReactNode } from 'react';
 import { Pager } from '@/components/domain/feed/Pager';
 import { PagerHeader } from '@/components/domain/feed/PagerHeader';
 import { PagerSkeleton } from '@/components/domain/feed/PagerSkeleton';
@@ -25,8 +25,13 @@ export function SavedClipsScreen({ route }: ScreenProps<'SavedClips'>): ReactNod
 }
 
 function Playlist({ clips }: { clips: Paged<Clip> }): ReactNode {
-  if (!clips.data) return clips.error ? <LoadFailure query={clips} /> : <PagerSkeleton />;
-  if (clips.data.length === 0)
-    return <EmptyState icon={IconVideoOff} title="No longer available" />;
-  return <Pager clips={clips.data} onRunningLow={() => loadMore(clips)} />;
+  // The first clips may have been withdrawn since the last sync.
+  useEffect(() => {
+    if (clips.data?.length === 0) loadMore(clips);
+  }, [clips]);
+
+  if (clips.data?.length) return <Pager clips={clips.data} onRunningLow={() => loadMore(clips)} />;
+  if (clips.error) return <LoadFailure query={clips} />;
+  if (clips.isPending || clips.hasNextPage) return <PagerSkeleton />;
+  return <EmptyState icon={IconVideoOff} title="No longer available" />;
 }

@@ -1,7 +1,7 @@
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import type { ReactNode } from 'react';
-import { Unreachable } from '@/lib/api';
+import { messageOf, Unreachable } from '@/lib/api';
 import { EmptyState } from './EmptyState';
 
 interface Props {
@@ -15,7 +15,7 @@ export function LoadFailure({ query }: Props): ReactNode {
     <EmptyState
       icon={isOffline ? IconWifiOff : IconAlertCircle}
       title={isOffline ? 'This needs a connection' : 'This didn’t load'}
-      detail={query.error?.message}
+      detail={messageOf(query.error)}
       action={{ label: 'Try again', onPress: () => query.refetch() }}
     />
   );

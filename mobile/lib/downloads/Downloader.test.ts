@@ -51,6 +51,15 @@ describe('a download', () => {
     expect(useToast.getState().message).toContain('up to 1 GB');
   });
 
+  it('that does not fit ends those waiting behind it', async () => {
+    phone.files.videoBytes = 1001 * MEGABYTE;
+    await phone.download(clip, 0);
+
+    await phone.download(others[0]);
+
+    expect(phone.server.linesSent()).not.toContain(`GET /clips/${others[0].id}`);
+  });
+
   it('leaves no file when it is cancelled', async () => {
     await phone.download(clip, HALFWAY);
 

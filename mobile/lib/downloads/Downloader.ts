@@ -60,7 +60,7 @@ export class Downloader {
   removeDownloads(matches: (clipId: string) => boolean): void {
     const shouldGo = (entry: WantedClip): boolean => isDownload(entry) && matches(entry.clipId);
     this.cache.removeWhere(shouldGo);
-    this.store.setState(({ wanted }) => ({ wanted: wanted.filter((want) => !shouldGo(want)) }));
+    this.dropWants(shouldGo);
 
     const { running } = this.store.getState();
     if (running && !this.findWant(running.clipId)) this.transfer?.abort();
@@ -118,8 +118,11 @@ export class Downloader {
     });
     // Looked up afresh: the learner may since have asked to keep a clip that was only recent.
     const want = this.findWant(clipId);
-    if (!want || this.isStopped || !this.hasRoomFor(want, fetched.sizeBytes)) return;
-    this.cache.put({ ...want, ...fetched });
+    if (!want || this.isStopped) return;
+
+    if (this.hasRoomFor(want, fetched.sizeBytes)) this.cache.put({ ...want, ...fetched });
+    // Those that are waiting would each be fetched only to be refused as well.
+    else this.dropWants(({ reason }) => reason === want.reason);
   }
 
   /** Says why not for a download. A recent clip is passed over quietly, as nobody asked for it. */
@@ -135,8 +138,10 @@ export class Downloader {
   }
 
   private dropWant(clipId: string): void {
-    this.store.setState(({ wanted }) => ({
-      wanted: wanted.filter((want) => want.clipId !== clipId),
-    }));
+    this.dropWants((want) => want.clipId === clipId);
+  }
+
+  private dropWants(shouldGo: (want: WantedClip) => boolean): void {
+    this.store.setState(({ wanted }) => ({ wanted: wanted.filter((want) => !shouldGo(want)) }));
   }
 }

@@ -18,6 +18,7 @@ export const cachedClipSchema = wantedClipSchema.extend({
   /** The video's, relative to the clips' folder, since iOS moves that folder at every update. */
   filePath: z.string(),
   sizeBytes: z.number(),
+  /** The hash comes with the first lookup after the download. */
   clip: lookedUpClipSchema.partial({ transcriptHash: true }),
 });
 

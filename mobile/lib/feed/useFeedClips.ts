@@ -1,10 +1,10 @@
-import type { Clip, ClipFacts } from '@keva/core';
+import type { Clip, ClipFacts, FeedScope } from '@keva/core';
 import { useMemo, useState } from 'react';
 import { useAccount, useLearner, type Account } from '@/lib/account';
 import { useIsOnline } from '@/lib/connection';
 import { isDownload, type CachedClip } from '@/lib/downloads/cacheRules';
 import { useHasLasted } from '@/lib/hooks/useHasLasted';
-import { useFeed, type FeedScope } from '@/lib/queries/feed';
+import { useFeed } from '@/lib/queries/feed';
 import type { Paged } from '@/lib/queries/paged';
 import type { LearnerState } from '@/lib/store/learnerStore';
 import { clipsAround, type Splice } from './splice';

@@ -40,6 +40,7 @@ export class Showing {
       player.pause();
       this.viewing?.flush();
       this.resumeSec = this.positionSec();
+      if (player.store.getState().phase === 'ended') this.restAtStart();
       unsubscribe();
       clearTimeout(this.interruptionTimer);
       player.unload();
@@ -85,11 +86,19 @@ export class Showing {
     this.shouldPlay = false;
     this.player?.pause();
     // Swiping past a clip that would not play says nothing about the learner's taste.
-    if (this.player?.store.getState().phase === 'failed') this.viewing.flush();
+    const phase = this.player?.store.getState().phase;
+    if (phase === 'failed' || phase === 'loading') this.viewing.flush();
     else this.viewing.endBySwipe();
 
     this.viewing = null;
     this.moveTo(this.startSec);
+  }
+
+  /** A finished clip that gets its player back must not play again unasked. */
+  private restAtStart(): void {
+    this.viewing?.startOver();
+    this.resumeSec = 0;
+    this.isPaused.setState(true);
   }
 
   /** The system never resumes what it has stopped, so the clip shows as paused and a tap goes on. */

@@ -1,10 +1,8 @@
-import type { Clip } from '@keva/core';
+import type { Clip, FeedScope } from '@keva/core';
 import { useId } from 'react';
 import { CLIP_PAGES } from './clips';
 import { usePaged, type Paged } from './paged';
 import { useQuietRetries } from './useQuietRetries';
-
-export type FeedScope = { mode: 'foryou' | 'following' } | { mode: 'topic'; topic: string };
 
 /** Each pager scrolls a feed of its own, and starts a new one when `edition` changes. */
 export function useFeed(scope: FeedScope, edition: string): Paged<Clip> {

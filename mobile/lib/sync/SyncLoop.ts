@@ -10,7 +10,7 @@ export class SyncLoop {
 
   constructor(private readonly sync: () => Promise<void>) {}
 
-  /** Resolves to whether everything up to this moment reached the server. */
+  /** Resolves to whether a round that began after this call succeeded. */
   now(): Promise<boolean> {
     if (!this.isRoundWaiting) {
       this.isRoundWaiting = true;

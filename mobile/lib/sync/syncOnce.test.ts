@@ -52,7 +52,12 @@ it('sends the minutes that met a raised goal ahead of the change itself', async 
 
   await account.sync.now();
 
-  expect(server.linesSent().slice(-2)).toEqual(['PUT /goal', 'GET /sync']);
+  expect(server.linesSent()).toEqual([
+    'POST /watch-events',
+    'POST /watch-events',
+    'PUT /goal',
+    'GET /sync',
+  ]);
 });
 
 it('gets a long outbox through a connection that drops every fifth request', async () => {

@@ -31,6 +31,7 @@ it('shows the spoken word in gold', async () => {
 it('renders only the strip again for a new word', async () => {
   const renderDetails = jest.spyOn(details, 'ClipDetails');
   await playWithCaptions('Make it a fixed time');
+  expect(renderDetails).toHaveBeenCalled();
   renderDetails.mockClear();
 
   await pass(2);

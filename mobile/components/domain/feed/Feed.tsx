@@ -1,3 +1,4 @@
+import type { FeedScope } from '@keva/core';
 import IconBook2 from '@tabler/icons-react-native/IconBook2';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Refused } from '@/lib/api';
 import { useIsOnline } from '@/lib/connection';
 import { useFeedClips } from '@/lib/feed/useFeedClips';
-import type { FeedScope } from '@/lib/queries/feed';
 import { loadMore } from '@/lib/queries/paged';
 import { OfflineBanner } from './OfflineBanner';
 import { Pager } from './Pager';

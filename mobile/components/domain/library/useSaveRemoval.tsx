@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Confirmation } from '@/components/ui/Confirmation';
 import { useAccount } from '@/lib/account';
+import { useDownload } from '@/lib/downloads/hooks';
 import { countOf } from '@/lib/format';
 import { removeSave } from '@/lib/store/saves';
 import { showToast } from '@/lib/store/toasts';
@@ -13,15 +14,15 @@ interface SaveRemoval {
 }
 
 export function useSaveRemoval(clipId: string, onRemoved?: () => void): SaveRemoval {
-  const { store, cache } = useAccount();
+  const { store } = useAccount();
+  const isDownloaded = useDownload(clipId).status === 'done';
   const [collectionsAtStake, setCollectionsAtStake] = useState(0);
 
   function remove(): void {
     setCollectionsAtStake(0);
-    const wasDownloaded = cache.find(clipId)?.reason === 'offline';
     removeSave(store, clipId);
     showToast(
-      wasDownloaded ? 'Removed from My Torah, with its download.' : 'Removed from My Torah.',
+      isDownloaded ? 'Removed from My Torah, with its download.' : 'Removed from My Torah.',
     );
     onRemoved?.();
   }
