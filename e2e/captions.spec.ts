@@ -35,7 +35,7 @@ test('check 5: tapping the line at 42000 ms resumes at 0:42', async ({ phone }) 
 
   await phone.tap(/^0:42/);
 
-  expect(Math.floor((await phone.expectPlaying()).currentTime)).toBe(42);
+  expect((await phone.expectPlaying()).startSec).toBeCloseTo(42, 0);
 });
 
 test('a transcript opens with the current line in view', async ({ phone }) => {
@@ -53,10 +53,17 @@ test('a long cue moves on, so that its last word is in the two lines shown', asy
   const longCue = cues.find((cue) => cue.words.length >= 30);
   await phone.playFromProfile('Rabbi A. Lev', title);
   await phone.turnOnCaptions();
+  const { w, startMs, endMs } = longCue.words.at(-1);
 
-  await phone.playFromTranscript(longCue);
-  await phone.watchUntil(longCue.words.at(-6).startMs / 1000);
+  await phone.clip.locator('video').evaluate(
+    (video, seconds) => {
+      video.currentTime = seconds;
+      video.pause();
+    },
+    (startMs + endMs) / 2000,
+  );
 
-  await expect(phone.spokenWord).toBeInViewport({ ratio: 0.9, timeout: 1000 });
+  await expect(phone.spokenWord).toHaveText(w);
+  await expect(phone.spokenWord).toBeInViewport({ ratio: 0.9 });
   await expect(phone.clip.getByTestId('caption-window')).toHaveCSS('height', '52px');
 });

@@ -14,6 +14,10 @@ async function secondsOnServer() {
 
 test('an app killed eight seconds into a clip loses at most five of them', async ({ phone }) => {
   await phone.watchUntil(8);
+  // A kill gives no warning, as leaving a page would.
+  await phone.page.evaluate(() =>
+    addEventListener('visibilitychange', (event) => event.stopPropagation(), { capture: true }),
+  );
 
   await phone.launch();
 

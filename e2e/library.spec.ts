@@ -49,7 +49,9 @@ test('check 10: a collection’s order persists after a relaunch', async ({ phon
   await buildEmunah(phone);
 
   await phone.launch();
-  await phone.openCollection('Emunah');
+  await phone.openTab('My Torah');
+  await phone.openTab('Collections');
+  await phone.tap(/^Emunah/);
 
   await expect(phone.clipRows()).toContainText([TITLES[1], TITLES[0]]);
 });
@@ -57,6 +59,7 @@ test('check 10: a collection’s order persists after a relaunch', async ({ phon
 test('check 10: deleting a collection leaves the saves intact', async ({ phone }) => {
   await signInWithThreeSaves(phone);
   await buildEmunah(phone);
+  await expect.poll(async () => (await otherDevice.sync()).collections).toHaveLength(1);
 
   await phone.tap('Delete collection');
   await phone.tap('Delete');
@@ -113,7 +116,7 @@ test('a tap in My Torah plays on from that clip', async ({ phone }) => {
 test('a long press removes a save, on the server too', async ({ phone }) => {
   await signInWithThreeSaves(phone);
 
-  await phone.hold(/^Two candles/);
+  await phone.button(/^Two candles/).click({ delay: 1500 });
   await phone.tap('Remove from My Torah');
 
   await expect.poll(async () => (await otherDevice.sync()).saves).toHaveLength(2);

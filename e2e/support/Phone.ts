@@ -23,6 +23,10 @@ export class Phone {
       timezoneId: 'UTC',
     });
     const page = await context.newPage();
+    // Noted in the page itself, so that a slow test runner cannot read it late.
+    await page.addInitScript(`addEventListener('playing', ({ target }) => {
+      target.dataset.startSec = target.currentTime;
+    }, { capture: true })`);
     return new Phone(page, await context.newCDPSession(page), backend);
   }
 
@@ -55,7 +59,15 @@ export class Phone {
   }
 
   tap(name: Name) {
-    return this.button(name).click();
+    return this.click(this.button(name));
+  }
+
+  /** Brings a clip's controls back first, if they have faded. */
+  async click(control: Locator) {
+    const cover = this.button('Show controls').first();
+    await this.page.addLocatorHandler(cover, () => cover.dispatchEvent('click'));
+    await control.click();
+    await this.page.removeLocatorHandler(cover);
   }
 
   openTab(name: Name) {
@@ -120,9 +132,8 @@ export class Phone {
     await Promise.all(touches.flat());
   }
 
-  async hold(name: Name) {
-    await this.button(name).click({ delay: 700 });
-    await this.page.getByRole('dialog').waitFor();
+  clipTitle() {
+    return this.clip.getByRole('heading').innerText();
   }
 
   /** The clips in the list on screen. */
@@ -130,31 +141,27 @@ export class Phone {
     return this.button(/ · \d:\d\d/);
   }
 
-  async openCollection(name: string) {
-    await this.openTab('My Torah');
-    await this.openTab('Collections');
-    await this.tap(new RegExp(`^${name}`));
-  }
-
   /** Every video that is playing. */
   playing() {
-    return this.page
-      .locator('video')
-      .evaluateAll((videos: HTMLVideoElement[]) =>
-        videos
-          .filter((video) => !video.paused)
-          .map(({ src, currentTime }) => ({ src, currentTime })),
-      );
+    return this.page.locator('video').evaluateAll((videos: HTMLVideoElement[]) =>
+      videos
+        .filter((video) => !video.paused)
+        .map(({ src, currentTime, dataset }) => ({
+          src,
+          currentTime,
+          startSec: Number(dataset.startSec),
+        })),
+    );
   }
 
-  /** Waits until the picture is moving, and returns where it was first seen playing. */
+  /** Waits until the picture is moving, and returns that video. */
   async expectPlaying() {
     let playing = await this.playing();
     await expect
       .poll(async () => (playing = await this.playing()), { intervals: [50] })
       .toHaveLength(1);
     await this.watchUntil(playing[0]?.currentTime ?? 0);
-    return playing[0];
+    return (await this.playing())[0];
   }
 
   async watchUntil(seconds: number) {
@@ -167,7 +174,7 @@ export class Phone {
   }
 
   turnOnCaptions() {
-    return this.page.getByRole('switch', { name: 'Captions' }).click();
+    return this.click(this.page.getByRole('switch', { name: 'Captions' }));
   }
 
   /** The next word to turn gold, and where the video is at that moment. */
