@@ -5,5 +5,9 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 });
 
-// With an empty cache, the first test of a screen waits while React Native is compiled.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  maxWorkers: 2,
+  // With an empty cache, the first test of a screen waits while React Native is compiled.
+  testTimeout: 180_000,
+};
