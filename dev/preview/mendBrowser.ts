@@ -6,6 +6,8 @@ const STYLES = `
   /* In a wider window the app is a column, and the transform keeps its dialogs inside. */
   html { background: black; }
   body { max-width: ${WIDEST_PHONE}px; margin: 0 auto !important; transform: scale(1); }
+  /* However hard the flick, a phone turns one page. */
+  [data-testid='pager'] * { scroll-snap-stop: always; }
   /* A drag from the handle would otherwise scroll its list. */
   [data-testid='drag-handle'] { touch-action: none !important; }
   /* A double-click would otherwise select the picture. */

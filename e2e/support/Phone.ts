@@ -101,6 +101,8 @@ export class Phone {
     for (let step = 1; step <= 10; step += 1) {
       await this.touch('touchMove', { x: from.x, y: from.y + (distance * step) / 10 });
     }
+    // The finger rests before it lifts, or the drag would fling at the machine's own speed.
+    await this.page.waitForTimeout(150);
     await this.touch('touchEnd');
   }
 
